@@ -1,0 +1,25 @@
+import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { z } from 'zod';
+import { problemResponse } from '../http/operation.js';
+import { subscriptionSchema } from './schemas.js';
+
+export const alertOperations: RouteConfig[] = [
+  {
+    operationId: 'saveSubscription',
+    method: 'post',
+    path: '/subscriptions',
+    summary: "Creates or replaces an installation's alert subscription",
+    request: {
+      body: { required: true, content: { 'application/json': { schema: subscriptionSchema } } },
+    },
+    responses: { 204: { description: 'Saved.' }, default: problemResponse },
+  },
+  {
+    operationId: 'deleteSubscription',
+    method: 'delete',
+    path: '/subscriptions',
+    summary: "Removes an installation's alert subscription",
+    request: { headers: z.object({ 'X-Install-Id': z.uuid() }) },
+    responses: { 204: { description: 'Removed, or there was none.' }, default: problemResponse },
+  },
+];
