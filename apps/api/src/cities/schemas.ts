@@ -21,4 +21,4 @@ export const citySchema = z
 
 export type City = z.infer<typeof citySchema>;
 
-export const cityQuerySchema = z.object({ cityId: z.string().regex(/^[a-z-]{1,64}$/) });
+export const cityQuerySchema = z.object({ cityId: z.string().min(1).max(64) });

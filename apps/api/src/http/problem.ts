@@ -22,3 +22,9 @@ export class ProblemError extends Error {
     super(detail);
   }
 }
+
+export class UnknownIdError extends ProblemError {
+  constructor(parameter: string, id: string) {
+    super(404, `${parameter}: unknown id ${JSON.stringify(id)}`, parameter);
+  }
+}

@@ -1,0 +1,31 @@
+import type { PollutantCode } from './schemas.js';
+import type { Station } from './stations.js';
+
+const MIN_VALID_VALUE = -5;
+const MAX_VALID_VALUE_EXCLUSIVE = 5000;
+
+/** One pollutant at one station. */
+export interface Series {
+  station: Station;
+  pollutant: PollutantCode;
+}
+
+/** Concentrations in µg/m³, keyed by the end of their hour in epoch milliseconds. */
+export type HourlyValues = ReadonlyMap<number, number>;
+
+export interface MeasuredSeries extends Series {
+  values: HourlyValues;
+}
+
+/**
+ * Returns the concentration that `rawValue` stands for, or null for an error code such as -999.
+ * A slightly negative value is instrument noise around zero.
+ */
+export function normalizeConcentration(rawValue: number): number | null {
+  const isValid = rawValue >= MIN_VALID_VALUE && rawValue < MAX_VALID_VALUE_EXCLUSIVE;
+  return isValid ? Math.max(rawValue, 0) : null;
+}
+
+export function calculateMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
