@@ -1,0 +1,1 @@
+# A list of sponsor cards. docs/content.md describes the fields.
