@@ -1,7 +1,6 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { z } from 'zod';
 import { problemResponse } from '../http/operation.js';
-import { subscriptionSchema } from './schemas.js';
+import { installIdHeaderSchema, subscriptionSchema } from './schemas.js';
 
 export const alertOperations: RouteConfig[] = [
   {
@@ -19,7 +18,7 @@ export const alertOperations: RouteConfig[] = [
     method: 'delete',
     path: '/subscriptions',
     summary: "Removes an installation's alert subscription",
-    request: { headers: z.object({ 'X-Install-Id': z.uuid() }) },
+    request: { headers: installIdHeaderSchema },
     responses: { 204: { description: 'Removed, or there was none.' }, default: problemResponse },
   },
 ];

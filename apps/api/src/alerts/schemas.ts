@@ -26,4 +26,6 @@ export const subscriptionSchema = z
   })
   .meta({ id: 'Subscription' });
 
+export const installIdHeaderSchema = z.object({ 'X-Install-Id': z.uuid() });
+
 export type Subscription = z.infer<typeof subscriptionSchema>;
