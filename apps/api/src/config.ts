@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_FEED_TIMEOUT_MS } from './feeds/feed-client.js';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const integerSchema = z.coerce.number().int();
@@ -12,6 +13,7 @@ const environmentSchema = z.object({
   AIR_FEED_URL: httpUrlSchema.default('https://iszz.azo.hr/iskzl'),
   POLLEN_FEED_URL: httpUrlSchema.default('https://stampar.hr/hr/peludna-prognoza'),
   FEED_REQUEST_INTERVAL_MS: integerSchema.min(0).default(2000),
+  FEED_TIMEOUT_MS: integerSchema.min(1).default(DEFAULT_FEED_TIMEOUT_MS),
   PUSH_RELAY_URL: httpUrlSchema.optional(),
 });
 
@@ -19,6 +21,7 @@ const feedEnvironmentSchema = environmentSchema.pick({
   AIR_FEED_URL: true,
   POLLEN_FEED_URL: true,
   FEED_REQUEST_INTERVAL_MS: true,
+  FEED_TIMEOUT_MS: true,
 });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -1,8 +1,10 @@
+import { formatZagrebDate, HOUR_MS, MINUTE_MS } from '../time/zagreb-time.js';
 import type { PollutantCode } from './schemas.js';
 import type { Station } from './stations.js';
 
 const MIN_VALID_VALUE = -5;
 const MAX_VALID_VALUE_EXCLUSIVE = 5000;
+const PUBLICATION_DELAY_MS = 90 * MINUTE_MS;
 
 /** One pollutant at one station. */
 export interface Series {
@@ -28,4 +30,14 @@ export function normalizeConcentration(rawValue: number): number | null {
 
 export function calculateMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** Returns the Zagreb date of the hour that ends at `time`: midnight ends the previous date. */
+export function getMeasurementDate(time: number): string {
+  return formatZagrebDate(time - 1);
+}
+
+/** Returns the end of the newest hour that the portal has normally published at `now`. */
+export function getNewestPublishedTime(now: Date): number {
+  return Math.floor((now.getTime() - PUBLICATION_DELAY_MS) / HOUR_MS) * HOUR_MS;
 }

@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import pRetry from 'p-retry';
 
 const USER_AGENT = 'Lahor/1.0 (air quality and pollen app for Croatia)';
-const DEFAULT_TIMEOUT_MS = 20_000;
+export const DEFAULT_FEED_TIMEOUT_MS = 20_000;
 const MAX_RESPONSE_BYTES = 5_000_000;
 const RETRY_COUNT = 3;
 /** The air portal can send its rate-limit text with status 200. */
@@ -27,7 +27,7 @@ export interface FeedClientOptions {
 class TransientFeedError extends Error {}
 
 async function requestOnce(url: string, options: FeedClientOptions): Promise<Buffer> {
-  const { timeoutMs = DEFAULT_TIMEOUT_MS, signal } = options;
+  const { timeoutMs = DEFAULT_FEED_TIMEOUT_MS, signal } = options;
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
   const { status, data } = await axios
     .get<Buffer>(url, {
@@ -75,4 +75,9 @@ export function createFeedClient(options: FeedClientOptions): FeedClient {
   }
 
   return { fetchBytes, fetchText: async (url) => new TextDecoder().decode(await fetchBytes(url)) };
+}
+
+/** Returns whether a request was rejected by the client's `signal`, which is no feed failure. */
+export function isAbortError(error: unknown): boolean {
+  return error instanceof Error && error.name === 'AbortError';
 }

@@ -1,0 +1,13 @@
+import { readConfig } from '../config.js';
+import { closeDatabase, migrateDatabase, openDatabase } from '../db/database.js';
+import { createLogger } from '../logger.js';
+import { runCommand } from './run-command.js';
+
+await runCommand(async () => {
+  const config = readConfig();
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = openDatabase(config.DATABASE_URL, logger);
+  await migrateDatabase(database);
+  await closeDatabase(database);
+  logger.info('Database migrated');
+});

@@ -1,0 +1,41 @@
+import { sql } from 'drizzle-orm';
+import PgBoss from 'pg-boss';
+import type { ServerContext } from '../context.js';
+import { runTransaction } from '../db/database.js';
+import { TIME_ZONE } from '../time/zagreb-time.js';
+
+const POLLING_INTERVAL_SECONDS = 10;
+const JOB_EXPIRATION_MINUTES = 55;
+
+export interface Schedule {
+  name: string;
+  /** A cron expression in Zagreb time. */
+  cron: string;
+  run: () => Promise<void>;
+}
+
+export interface Scheduler {
+  stop: () => Promise<void>;
+}
+
+/** Runs each occurrence of `schedules` on one of the instances that share the database. */
+export async function startScheduler({ database, logger }: ServerContext, schedules: readonly Schedule[]): Promise<Scheduler> {
+  const boss = new PgBoss({ db: { executeSql: (text, values) => database.$client.query(text, values) } });
+  boss.on('error', (error) => logger.warn({ err: error }, 'Scheduler query failed'));
+
+  await runTransaction(database, async (transaction) => {
+    // Instances that create the same queue at the same moment deadlock.
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('schedulerSetup'))`);
+    await boss.start();
+    for (const { name, cron } of schedules) {
+      // At most one job waits per queue, and the next occurrence is its retry.
+      await boss.createQueue(name, { name, policy: 'short', retryLimit: 0, expireInMinutes: JOB_EXPIRATION_MINUTES });
+      await boss.schedule(name, cron, {}, { tz: TIME_ZONE });
+    }
+  });
+
+  for (const { name, run } of schedules) {
+    await boss.work(name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, run);
+  }
+  return { stop: () => boss.stop() };
+}
