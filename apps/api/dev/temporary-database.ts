@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { closeDatabase, migrateDatabase, openDatabase, type Database } from '../src/db/database.js';
+import { closeDatabase, openDatabase, type Database } from '../src/db/database.js';
+import { migrateDatabase } from '../src/db/migrations.js';
 import { createLogger } from '../src/logger.js';
 import {
   createDatabaseIfMissing,

@@ -50,7 +50,10 @@ export function createForecastStandIn(getNow: () => Date): Router {
     const placemarks = CITIES.map((city) => {
       const level = generateDailyLevel({ city, pollutant, time }, startTime);
       const { value, band } = classifyConcentration(pollutant, Math.round(level));
-      return renderPlacemark(`${BAND_LABELS[band]}<br/>${value} µg/m³`, renderRectangle(getCellBounds(city)));
+      return renderPlacemark(
+        `${BAND_LABELS[band]}<br/>${value} µg/m³`,
+        renderRectangle(getCellBounds(city)),
+      );
     });
     response.type('application/vnd.google-earth.kmz').send(buildKmz(placemarks));
   });

@@ -23,9 +23,13 @@ export interface MeasurementSource {
   getValue: (series: Series, time: number) => number | undefined;
 }
 
-function listExportRows(source: MeasurementSource, query: z.infer<typeof exportQuerySchema>): object[] {
+function listExportRows(
+  source: MeasurementSource,
+  query: z.infer<typeof exportQuerySchema>,
+): object[] {
   const series = source.series.find(
-    ({ station, pollutant }) => station.id === query.postaja && POLLUTANT_IDS[pollutant] === query.polutant,
+    ({ station, pollutant }) =>
+      station.id === query.postaja && POLLUTANT_IDS[pollutant] === query.polutant,
   );
   if (!series || query.tipPodatka !== RAW_HOURLY_TYPE_ID) return [];
 
@@ -33,7 +37,8 @@ function listExportRows(source: MeasurementSource, query: z.infer<typeof exportQ
   const endTime = addDays(query.vrijemeDo, 1).getTime();
   for (let time = query.vrijemeOd.getTime() + HOUR_MS; time <= endTime; time += HOUR_MS) {
     const value = source.getValue(series, time);
-    if (value !== undefined) rows.push({ vrijednost: value, mjernaJedinica: 'µg/m3', vrijeme: time });
+    if (value !== undefined)
+      rows.push({ vrijednost: value, mjernaJedinica: 'µg/m3', vrijeme: time });
   }
   return rows.slice(0, MAX_ROW_COUNT);
 }
@@ -49,7 +54,11 @@ export function createMeasurementStandIn(source: MeasurementSource): Router {
         Object.entries(POLLUTANT_IDS).map(([code, id]) => [id, `${code} (µg/m3)`]),
         [[RAW_HOURLY_TYPE_ID, 'Satni izvorni podaci']],
       ],
-      data: source.series.map(({ station, pollutant }) => [station.id, POLLUTANT_IDS[pollutant], RAW_HOURLY_TYPE_ID]),
+      data: source.series.map(({ station, pollutant }) => [
+        station.id,
+        POLLUTANT_IDS[pollutant],
+        RAW_HOURLY_TYPE_ID,
+      ]),
     });
   });
 

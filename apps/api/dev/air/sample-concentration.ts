@@ -45,9 +45,15 @@ export interface SamplePoint {
 }
 
 function getTypicalConcentration(city: City, pollutant: PollutantCode, isInland: boolean): number {
-  const sizeFactor = Math.log10(city.population) / 5;
+  const sizeFactor = Math.log10(city.population + 1000) / 5;
   const pm25 = TYPICAL_PM25[city.id] ?? (isInland ? 16 : 7) * sizeFactor;
-  return { 'PM2.5': pm25, PM10: 1.3 * pm25 + 4, NO2: 17 * sizeFactor ** 2, O3: isInland ? 28 : 33, SO2: 5 }[pollutant];
+  return {
+    'PM2.5': pm25,
+    PM10: 1.3 * pm25 + 4,
+    NO2: 17 * sizeFactor ** 2,
+    O3: isInland ? 28 : 33,
+    SO2: 5,
+  }[pollutant];
 }
 
 /** Returns a repeatable pseudo-random number from -1 to 1. */
@@ -59,11 +65,15 @@ function generateNoise(seed: number): number {
  * Returns the concentration without its daily cycle. Episodes are placed relative to `startTime`,
  * so the sample has an eventful history and the same current bands whenever it starts.
  */
-export function generateDailyLevel({ city, pollutant, time }: SamplePoint, startTime: number): number {
+export function generateDailyLevel(
+  { city, pollutant, time }: SamplePoint,
+  startTime: number,
+): number {
   const isInland = INLAND_REGION_IDS.includes(city.regionId);
   const elapsedDays = (time - startTime) / DAY_MS;
   const episodeStrength = EPISODES.reduce(
-    (sum, { day, widthDays, amplitude }) => sum + amplitude * Math.exp(-(((elapsedDays - day) / widthDays) ** 2)),
+    (sum, { day, widthDays, amplitude }) =>
+      sum + amplitude * Math.exp(-(((elapsedDays - day) / widthDays) ** 2)),
     0,
   );
   const sensitivity = { 'PM2.5': 1, PM10: 0.9, NO2: 0.4, O3: -0.15, SO2: 0.3 }[pollutant];
@@ -71,7 +81,11 @@ export function generateDailyLevel({ city, pollutant, time }: SamplePoint, start
   return getTypicalConcentration(city, pollutant, isInland) * episodeFactor;
 }
 
-export function generateHourlyValue(point: SamplePoint, stationId: number, startTime: number): number {
+export function generateHourlyValue(
+  point: SamplePoint,
+  stationId: number,
+  startTime: number,
+): number {
   const hour = point.time / HOUR_MS;
   const { peakHour, periodHours, amplitude } = DAILY_CYCLES[point.pollutant];
   const cycleFactor = 1 + amplitude * Math.cos((2 * Math.PI * (hour - peakHour)) / periodHours);

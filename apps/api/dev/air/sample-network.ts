@@ -26,7 +26,10 @@ const CITY_POLLUTANTS: Partial<Record<string, PollutantCode[]>> = {
 };
 
 /** Zadar is stale, and Ploče is listed in the catalogue but never reports. */
-const REPORTING_DELAYS_MS: Partial<Record<string, number>> = { zadar: 5 * HOUR_MS, ploce: Infinity };
+const REPORTING_DELAYS_MS: Partial<Record<string, number>> = {
+  zadar: 5 * HOUR_MS,
+  ploce: Infinity,
+};
 
 export interface SampleNetwork extends MeasurementSource {
   /** Makes the city's newest and later readings Poor, or returns them to their usual values. */
@@ -55,7 +58,9 @@ export function createSampleNetwork(getNow: () => Date): SampleNetwork {
   }
 
   return {
-    series: STATIONS.flatMap((station) => listCityPollutants(station.cityId).map((pollutant) => ({ station, pollutant }))),
+    series: STATIONS.flatMap((station) =>
+      listCityPollutants(station.cityId).map((pollutant) => ({ station, pollutant })),
+    ),
 
     getValue(series, time) {
       const { station, pollutant } = series;

@@ -13,15 +13,22 @@ export interface ForecastCell {
 }
 
 /** Returns the value of the cell that contains the position, or else of the nearest within 10 km. */
-export function findCellValue(cells: readonly ForecastCell[], { lon, lat }: { lon: number; lat: number }): number | undefined {
+export function findCellValue(
+  cells: readonly ForecastCell[],
+  { lon, lat }: { lon: number; lat: number },
+): number | undefined {
   const candidates = cells.filter(
-    ({ bounds: [west, south, east, north] }) => Math.max(west - lon, lon - east, south - lat, lat - north) <= SEARCH_MARGIN_DEGREES,
+    ({ bounds: [west, south, east, north] }) =>
+      Math.max(west - lon, lon - east, south - lat, lat - north) <= SEARCH_MARGIN_DEGREES,
   );
   const containing = candidates.find(({ polygon }) => booleanPointInPolygon([lon, lat], polygon));
   if (containing) return containing.value;
 
   const [nearest] = candidates
-    .map(({ polygon, value }) => ({ value, distanceKm: pointToPolygonDistance([lon, lat], polygon) }))
+    .map(({ polygon, value }) => ({
+      value,
+      distanceKm: pointToPolygonDistance([lon, lat], polygon),
+    }))
     .filter(({ distanceKm }) => distanceKm <= MAX_CELL_DISTANCE_KM)
     .sort((left, right) => left.distanceKm - right.distanceKm);
   return nearest?.value;

@@ -1,6 +1,10 @@
 import { CITIES } from '../cities/catalog.js';
 import type { ServerContext } from '../context.js';
-import { fetchForecastLayer, FORECAST_DAY_OFFSETS, FORECAST_LAYERS } from '../feeds/air-forecast-feed.js';
+import {
+  fetchForecastLayer,
+  FORECAST_DAY_OFFSETS,
+  FORECAST_LAYERS,
+} from '../feeds/air-forecast-feed.js';
 import type { AirPortal } from '../feeds/air-portal.js';
 import { isAbortError } from '../feeds/feed-client.js';
 import { formatZagrebDate, shiftDate } from '../time/zagreb-time.js';
@@ -11,12 +15,22 @@ import { deleteForecastsBefore, saveForecastValues, type ForecastValue } from '.
  * Stores a day only for the cities that have every pollutant: the index is the worst of them, so
  * a day without one could look cleaner than it is.
  */
-async function ingestDay({ database, logger }: ServerContext, portal: AirPortal, issueDate: string, dayOffset: number): Promise<void> {
+async function ingestDay(
+  { database, logger }: ServerContext,
+  portal: AirPortal,
+  issueDate: string,
+  dayOffset: number,
+): Promise<void> {
   const date = shiftDate(issueDate, dayOffset);
   const values: ForecastValue[] = [];
   const incompleteCityIds = new Set<string>();
   for (const { id, pollutant } of FORECAST_LAYERS) {
-    const { cells, skippedPlacemarkCount } = await fetchForecastLayer(portal, id, issueDate, dayOffset);
+    const { cells, skippedPlacemarkCount } = await fetchForecastLayer(
+      portal,
+      id,
+      issueDate,
+      dayOffset,
+    );
     if (skippedPlacemarkCount > 0) {
       logger.warn({ date, pollutant, skippedPlacemarkCount }, 'Forecast placemarks skipped');
     }

@@ -4,7 +4,10 @@ import { airForecasts } from './tables.js';
 
 export type ForecastValue = typeof airForecasts.$inferSelect;
 
-export async function saveForecastValues(database: Database, values: ForecastValue[]): Promise<void> {
+export async function saveForecastValues(
+  database: Database,
+  values: ForecastValue[],
+): Promise<void> {
   await database
     .insert(airForecasts)
     .values(values)
@@ -14,7 +17,11 @@ export async function saveForecastValues(database: Database, values: ForecastVal
     });
 }
 
-export function listForecastValues(database: Database, cityId: string, startDate: string): Promise<ForecastValue[]> {
+export function listForecastValues(
+  database: Database,
+  cityId: string,
+  startDate: string,
+): Promise<ForecastValue[]> {
   return database
     .select()
     .from(airForecasts)

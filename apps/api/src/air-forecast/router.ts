@@ -7,7 +7,11 @@ import { formatZagrebDate } from '../time/zagreb-time.js';
 import { calculateForecastDays } from './forecast-days.js';
 import { listForecastValues } from './repository.js';
 
-export function createAirForecastRouter({ database, responseCache, getNow }: ServerContext): Router {
+export function createAirForecastRouter({
+  database,
+  responseCache,
+  getNow,
+}: ServerContext): Router {
   return Router().get('/air/forecast', (request, response) => {
     const { id } = getCity(parseInput(cityQuerySchema, request.query).cityId);
     return responseCache.send(response, `air/forecast/${id}`, async () => {

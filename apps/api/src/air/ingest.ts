@@ -24,7 +24,10 @@ interface SeriesRequest {
   isLate: boolean;
 }
 
-async function planRequests({ database, getNow }: ServerContext, catalog: readonly Series[]): Promise<SeriesRequest[]> {
+async function planRequests(
+  { database, getNow }: ServerContext,
+  catalog: readonly Series[],
+): Promise<SeriesRequest[]> {
   // Counting back from the newest reading, not from now, fills a downtime of any length.
   const readingTimes = (await listCurrentReadings(database)).map(({ time }) => Date.parse(time));
   const resumeTime = readingTimes.length > 0 ? Math.max(...readingTimes) : getNow().getTime();
@@ -64,17 +67,24 @@ async function fetchSeries(
  * Stores the portal's new values city by city. Throws when the feed counts as failing: the
  * catalogue or most series fail, the run takes too long, or no city has a fresh reading after it.
  */
-export async function ingestAir(context: ServerContext, portal: AirPortal, selection: SeriesSelection = 'all'): Promise<void> {
+export async function ingestAir(
+  context: ServerContext,
+  portal: AirPortal,
+  selection: SeriesSelection = 'all',
+): Promise<void> {
   const { database, responseCache, getNow } = context;
   const deadline = getNow().getTime() + MAX_DURATION_MS;
   const catalog = await fetchSeriesCatalog(portal);
-  const requests = (await planRequests(context, catalog)).filter(({ isLate }) => selection === 'all' || isLate);
+  const requests = (await planRequests(context, catalog)).filter(
+    ({ isLate }) => selection === 'all' || isLate,
+  );
 
   let failureCount = 0;
   for (const cityId of new Set(requests.map(({ series }) => series.station.cityId))) {
     const citySeries: MeasuredSeries[] = [];
     for (const request of requests.filter(({ series }) => series.station.cityId === cityId)) {
-      if (getNow().getTime() > deadline) throw new Error(`Air ingest exceeded ${MAX_DURATION_MS} ms`);
+      if (getNow().getTime() > deadline)
+        throw new Error(`Air ingest exceeded ${MAX_DURATION_MS} ms`);
       const series = await fetchSeries(context, portal, request);
       if (series) citySeries.push(series);
       else failureCount++;

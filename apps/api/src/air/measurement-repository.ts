@@ -7,16 +7,24 @@ import { airMeasurements } from './tables.js';
 
 const epochMs = sql<number>`date_part('epoch', ${airMeasurements.time}) * 1000`;
 
-export async function findNewestMeasurementTime(executor: QueryExecutor, { station, pollutant }: Series): Promise<number | undefined> {
+export async function findNewestMeasurementTime(
+  executor: QueryExecutor,
+  { station, pollutant }: Series,
+): Promise<number | undefined> {
   const [row] = await executor
     .select({ time: max(airMeasurements.time) })
     .from(airMeasurements)
-    .where(and(eq(airMeasurements.stationId, station.id), eq(airMeasurements.pollutant, pollutant)));
+    .where(
+      and(eq(airMeasurements.stationId, station.id), eq(airMeasurements.pollutant, pollutant)),
+    );
   return row?.time?.getTime();
 }
 
 /** Inserts new values and updates corrected ones. Returns the times of those that changed. */
-export async function saveMeasurements(executor: QueryExecutor, { station, pollutant, values }: MeasuredSeries): Promise<number[]> {
+export async function saveMeasurements(
+  executor: QueryExecutor,
+  { station, pollutant, values }: MeasuredSeries,
+): Promise<number[]> {
   const times = sql.param([...values.keys()]);
   const concentrations = sql.param([...values.values()]);
   const changedRows = await executor
@@ -35,7 +43,11 @@ export async function saveMeasurements(executor: QueryExecutor, { station, pollu
 }
 
 /** Returns one series per pollutant with the station's values from `startTime` on. */
-export async function listStationSeries(executor: QueryExecutor, station: Station, startTime: number): Promise<MeasuredSeries[]> {
+export async function listStationSeries(
+  executor: QueryExecutor,
+  station: Station,
+  startTime: number,
+): Promise<MeasuredSeries[]> {
   const rows = await executor
     .select({ pollutant: airMeasurements.pollutant, time: epochMs, value: airMeasurements.value })
     .from(airMeasurements)
@@ -49,6 +61,10 @@ export async function listStationSeries(executor: QueryExecutor, station: Statio
     );
   return POLLUTANT_CODES.map((pollutant) => {
     const seriesRows = rows.filter((row) => row.pollutant === pollutant);
-    return { station, pollutant, values: new Map(seriesRows.map(({ time, value }) => [time, value])) };
+    return {
+      station,
+      pollutant,
+      values: new Map(seriesRows.map(({ time, value }) => [time, value])),
+    };
   });
 }

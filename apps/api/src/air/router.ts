@@ -30,7 +30,9 @@ export function createAirRouter({ database, responseCache, getNow }: ServerConte
       : responseCache.send(response, `air/trend/${id}/${days}`, () => loadTrend(id, days));
   });
 
-  router.get('/air/scale', (_request, response) => responseCache.send(response, 'air/scale', () => POLLUTANT_SCALES));
+  router.get('/air/scale', (_request, response) =>
+    responseCache.send(response, 'air/scale', () => POLLUTANT_SCALES),
+  );
 
   return router;
 }

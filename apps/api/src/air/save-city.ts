@@ -9,7 +9,11 @@ import { listCityStations } from './stations.js';
  * Stores a city's fetched values and recalculates its readings from the oldest change on. One
  * transaction covers both, so an interrupted ingest leaves no measurement without its readings.
  */
-export function saveCityMeasurements(database: Database, cityId: string, fetchedSeries: readonly MeasuredSeries[]): Promise<void> {
+export function saveCityMeasurements(
+  database: Database,
+  cityId: string,
+  fetchedSeries: readonly MeasuredSeries[],
+): Promise<void> {
   return runTransaction(database, async (transaction) => {
     let oldestChangeTime = Infinity;
     for (const series of fetchedSeries) {

@@ -1,6 +1,11 @@
 import { calculateMean, getMeasurementDate } from './measurement.js';
 import { classifyConcentration } from './scale.js';
-import { CONCENTRATION_UNIT, POLLUTANT_CODES, type AirReading, type AirTrendDay } from './schemas.js';
+import {
+  CONCENTRATION_UNIT,
+  POLLUTANT_CODES,
+  type AirReading,
+  type AirTrendDay,
+} from './schemas.js';
 
 function summarizeDay(date: string, readings: readonly AirReading[]): AirTrendDay {
   const { eaqi, band } = readings.reduce((worst, next) => (next.eaqi > worst.eaqi ? next : worst));
@@ -10,7 +15,13 @@ function summarizeDay(date: string, readings: readonly AirReading[]): AirTrendDa
     if (hourlyValues.length === 0) continue;
     const mean = classifyConcentration(code, calculateMean(hourlyValues));
     const max = classifyConcentration(code, Math.max(...hourlyValues));
-    pollutants[code] = { mean: mean.value, max: max.value, unit: CONCENTRATION_UNIT, band: mean.band, maxBand: max.band };
+    pollutants[code] = {
+      mean: mean.value,
+      max: max.value,
+      unit: CONCENTRATION_UNIT,
+      band: mean.band,
+      maxBand: max.band,
+    };
   }
   return { date, eaqi, band, hourCount: readings.length, pollutants };
 }

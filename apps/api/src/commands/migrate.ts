@@ -1,5 +1,6 @@
 import { readConfig } from '../config.js';
-import { closeDatabase, migrateDatabase, openDatabase } from '../db/database.js';
+import { closeDatabase, openDatabase } from '../db/database.js';
+import { migrateDatabase } from '../db/migrations.js';
 import { createLogger } from '../logger.js';
 import { runCommand } from './run-command.js';
 

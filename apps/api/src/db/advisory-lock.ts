@@ -4,7 +4,11 @@ import type { Database } from './database.js';
  * Runs `task` unless another server instance holds the lock `lockName`, and returns whether it
  * ran. The lock belongs to one connection, so PostgreSQL also releases it when a process is killed.
  */
-export async function runWithAdvisoryLock(database: Database, lockName: string, task: () => Promise<unknown>): Promise<boolean> {
+export async function runWithAdvisoryLock(
+  database: Database,
+  lockName: string,
+  task: () => Promise<unknown>,
+): Promise<boolean> {
   const client = await database.$client.connect();
   try {
     const { rows } = await client.query<{ acquired: boolean }>(

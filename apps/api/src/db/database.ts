@@ -1,6 +1,4 @@
-import { fileURLToPath } from 'node:url';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from '../logger.js';
@@ -33,11 +31,6 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
 
 export async function closeDatabase(database: Database): Promise<void> {
   await database.$client.end();
-}
-
-export async function migrateDatabase(database: Database): Promise<void> {
-  const migrationsFolder = fileURLToPath(new URL('../../drizzle', import.meta.url));
-  await migrate(database, { migrationsFolder });
 }
 
 /**

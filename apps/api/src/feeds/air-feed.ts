@@ -1,6 +1,12 @@
 import { getMeasurementDate, type Series } from '../air/measurement.js';
 import { shiftDate } from '../time/zagreb-time.js';
-import { parseSeriesCatalog, parseSeriesExport, POLLUTANT_IDS, RAW_HOURLY_TYPE_ID, type ParsedExport } from './air-parser.js';
+import {
+  parseSeriesCatalog,
+  parseSeriesExport,
+  POLLUTANT_IDS,
+  RAW_HOURLY_TYPE_ID,
+  type ParsedExport,
+} from './air-parser.js';
 import { buildPortalUrl, formatPortalDate, type AirPortal } from './air-portal.js';
 
 /** The portal silently cuts a response to its oldest 1,000 rows. */

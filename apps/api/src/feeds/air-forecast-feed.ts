@@ -11,7 +11,12 @@ export const FORECAST_LAYERS = [
 
 export const FORECAST_DAY_OFFSETS = [0, 1, 2] as const;
 
-export async function fetchForecastLayer(portal: AirPortal, layerId: string, issueDate: string, dayOffset: number): Promise<ParsedForecast> {
+export async function fetchForecastLayer(
+  portal: AirPortal,
+  layerId: string,
+  issueDate: string,
+  dayOffset: number,
+): Promise<ParsedForecast> {
   const query = { t: layerId, d: String(dayOffset), v: formatPortalDate(issueDate) };
   const url = buildPortalUrl(portal, '/prog_data.kmz', query);
   return parseForecastKmz(await portal.client.fetchBytes(url));

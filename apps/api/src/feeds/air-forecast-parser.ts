@@ -13,7 +13,10 @@ const MAX_KML_BYTES = 10_000_000;
 const DESCRIPTION_PATTERN = /^\D*?(-?\d+(?:[.,]\d+)?)\s*([^\d\s]\S*)\s*$/;
 
 /** togeojson wraps a CDATA description in an object. */
-const descriptionSchema = z.union([z.string(), z.object({ value: z.string() }).transform(({ value }) => value)]);
+const descriptionSchema = z.union([
+  z.string(),
+  z.object({ value: z.string() }).transform(({ value }) => value),
+]);
 
 export interface ParsedForecast {
   cells: ForecastCell[];
@@ -58,7 +61,8 @@ export function parseForecastKmz(kmz: Uint8Array): ParsedForecast {
     const value = parseConcentration(properties?.description);
     const polygons = listPolygons(geometry);
     if (value === null || polygons.length === 0) parsed.skippedPlacemarkCount++;
-    else parsed.cells.push(...polygons.map((polygon) => ({ polygon, bounds: bbox(polygon), value })));
+    else
+      parsed.cells.push(...polygons.map((polygon) => ({ polygon, bounds: bbox(polygon), value })));
   }
   if (parsed.cells.length === 0) {
     throw new Error(`None of ${features.length} placemarks has a polygon and a concentration`);

@@ -5,7 +5,13 @@ import { STATIONS } from '../air/stations.js';
 import { HOUR_MS } from '../time/zagreb-time.js';
 import { isConcentrationUnit } from './air-portal.js';
 
-export const POLLUTANT_IDS: Record<PollutantCode, number> = { 'PM2.5': 28, PM10: 5, NO2: 1, O3: 31, SO2: 2 };
+export const POLLUTANT_IDS: Record<PollutantCode, number> = {
+  'PM2.5': 28,
+  PM10: 5,
+  NO2: 1,
+  O3: 31,
+  SO2: 2,
+};
 export const RAW_HOURLY_TYPE_ID = 0;
 
 const catalogSchema = z.object({ data: z.array(z.unknown()) });
@@ -26,7 +32,9 @@ function parseJsonBody<T>(body: string, schema: z.ZodType<T>, description: strin
   try {
     return schema.parse(JSON.parse(body));
   } catch (error) {
-    throw new Error(`Expected ${description}, received ${JSON.stringify(body.slice(0, 80))}`, { cause: error });
+    throw new Error(`Expected ${description}, received ${JSON.stringify(body.slice(0, 80))}`, {
+      cause: error,
+    });
   }
 }
 
@@ -34,8 +42,10 @@ function parseJsonBody<T>(body: string, schema: z.ZodType<T>, description: strin
 export function parseSeriesCatalog(body: string): Series[] {
   const { data } = parseJsonBody(body, catalogSchema, 'a JSON series catalogue');
   const listedKeys = new Set(data.map((row) => JSON.stringify(row)));
-  const series = STATIONS.flatMap((station) => POLLUTANT_CODES.map((pollutant) => ({ station, pollutant }))).filter(
-    ({ station, pollutant }) => listedKeys.has(JSON.stringify([station.id, POLLUTANT_IDS[pollutant], RAW_HOURLY_TYPE_ID])),
+  const series = STATIONS.flatMap((station) =>
+    POLLUTANT_CODES.map((pollutant) => ({ station, pollutant })),
+  ).filter(({ station, pollutant }) =>
+    listedKeys.has(JSON.stringify([station.id, POLLUTANT_IDS[pollutant], RAW_HOURLY_TYPE_ID])),
   );
   if (series.length === 0) throw new Error('Expected the series catalogue to list our stations');
   return series;

@@ -6,7 +6,11 @@ export interface AirPortal {
   baseUrl: string;
 }
 
-export function buildPortalUrl({ baseUrl }: AirPortal, path: string, query: Record<string, string>): string {
+export function buildPortalUrl(
+  { baseUrl }: AirPortal,
+  path: string,
+  query: Record<string, string>,
+): string {
   return `${baseUrl.replace(/\/$/, '')}${path}?${new URLSearchParams(query).toString()}`;
 }
 

@@ -10,7 +10,11 @@ export interface FeedSources {
 
 /** Creates one paced client per upstream host. `signal` aborts the requests of both. */
 export function createFeedSources(config: FeedConfig, signal?: AbortSignal): FeedSources {
-  const options = { requestIntervalMs: config.FEED_REQUEST_INTERVAL_MS, timeoutMs: config.FEED_TIMEOUT_MS, signal };
+  const options = {
+    requestIntervalMs: config.FEED_REQUEST_INTERVAL_MS,
+    timeoutMs: config.FEED_TIMEOUT_MS,
+    signal,
+  };
   return {
     airPortal: { client: createFeedClient(options), baseUrl: config.AIR_FEED_URL },
     pollenClient: createFeedClient(options),

@@ -19,8 +19,13 @@ export interface Scheduler {
 }
 
 /** Runs each occurrence of `schedules` on one of the instances that share the database. */
-export async function startScheduler({ database, logger }: ServerContext, schedules: readonly Schedule[]): Promise<Scheduler> {
-  const boss = new PgBoss({ db: { executeSql: (text, values) => database.$client.query(text, values) } });
+export async function startScheduler(
+  { database, logger }: ServerContext,
+  schedules: readonly Schedule[],
+): Promise<Scheduler> {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => database.$client.query(text, values) },
+  });
   boss.on('error', (error) => logger.warn({ err: error }, 'Scheduler query failed'));
 
   await runTransaction(database, async (transaction) => {
@@ -29,7 +34,12 @@ export async function startScheduler({ database, logger }: ServerContext, schedu
     await boss.start();
     for (const { name, cron } of schedules) {
       // At most one job waits per queue, and the next occurrence is its retry.
-      await boss.createQueue(name, { name, policy: 'short', retryLimit: 0, expireInMinutes: JOB_EXPIRATION_MINUTES });
+      await boss.createQueue(name, {
+        name,
+        policy: 'short',
+        retryLimit: 0,
+        expireInMinutes: JOB_EXPIRATION_MINUTES,
+      });
       await boss.schedule(name, cron, {}, { tz: TIME_ZONE });
     }
   });

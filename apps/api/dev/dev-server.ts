@@ -1,0 +1,67 @@
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+import type { Config } from '../src/config.js';
+import { migrateDatabase } from '../src/db/migrations.js';
+import { startListening } from '../src/http/listen.js';
+import { runStartupJobs } from '../src/jobs/schedules.js';
+import type { Logger } from '../src/logger.js';
+import { createRuntime } from '../src/runtime.js';
+import { loadSponsors } from '../src/sponsors/load-sponsors.js';
+import { createAirPortalStandIn } from './air/portal-stand-in.js';
+import { createSampleNetwork } from './air/sample-network.js';
+import { createApiFaultRouter } from './api-faults.js';
+import { createControlRouter } from './control-router.js';
+import { DEFAULT_SCENARIO } from './scenario.js';
+
+const STAND_IN_TIMEOUT_MS = 2000;
+
+export interface DevServer {
+  port: number;
+  stop: () => Promise<void>;
+}
+
+/**
+ * Runs the production ingest, database and routes against the stand-ins. It listens only after
+ * the first ingest, so a server that responds is also filled.
+ */
+export async function startDevServer(
+  config: Config,
+  logger: Logger,
+  getNow: () => Date,
+): Promise<DevServer> {
+  const scenario = { ...DEFAULT_SCENARIO };
+  const network = createSampleNetwork(getNow);
+  const feeds = express().use(
+    '/iskzl',
+    createAirPortalStandIn(network, () => scenario.airFeed, getNow),
+  );
+  const feedListener = await startListening(feeds, 0, '127.0.0.1');
+  const feedOrigin = `http://127.0.0.1:${feedListener.port}`;
+
+  const runtime = createRuntime({
+    config: {
+      ...config,
+      AIR_FEED_URL: `${feedOrigin}/iskzl`,
+      POLLEN_FEED_URL: `${feedOrigin}/hr/peludna-prognoza`,
+      FEED_REQUEST_INTERVAL_MS: 0,
+      FEED_TIMEOUT_MS: STAND_IN_TIMEOUT_MS,
+    },
+    logger,
+    getNow,
+    sponsors: loadSponsors(fileURLToPath(new URL('./sponsors', import.meta.url))),
+  });
+  await migrateDatabase(runtime.context.database);
+  await runStartupJobs(runtime.jobs);
+  const port = await runtime.start([
+    createControlRouter(runtime, scenario, network),
+    createApiFaultRouter(() => scenario.api),
+  ]);
+
+  return {
+    port,
+    async stop() {
+      await runtime.stop();
+      await feedListener.close();
+    },
+  };
+}

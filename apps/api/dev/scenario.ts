@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+const serviceModeSchema = z.enum(['normal', 'slow', 'unavailable', 'empty']);
+
+export const scenarioSchema = z.strictObject({
+  api: serviceModeSchema,
+  airFeed: serviceModeSchema,
+  pollenFeed: z.enum(['season', 'off-season', 'forecast-only', 'stale', 'unavailable']),
+});
+
+export type ServiceMode = z.infer<typeof serviceModeSchema>;
+export type Scenario = z.infer<typeof scenarioSchema>;
+
+export const DEFAULT_SCENARIO: Readonly<Scenario> = {
+  api: 'normal',
+  airFeed: 'normal',
+  pollenFeed: 'season',
+};

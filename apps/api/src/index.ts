@@ -1,0 +1,22 @@
+import { runCommand } from './commands/run-command.js';
+import { readConfig } from './config.js';
+import { assertMigrated } from './db/migrations.js';
+import { runStartupJobs } from './jobs/schedules.js';
+import { createLogger } from './logger.js';
+import { createRuntime } from './runtime.js';
+import { installShutdownHandler } from './shutdown.js';
+import { loadSponsors } from './sponsors/load-sponsors.js';
+
+await runCommand(async () => {
+  const config = readConfig();
+  const runtime = createRuntime({
+    config,
+    logger: createLogger(config.LOG_LEVEL),
+    getNow: () => new Date(),
+    sponsors: loadSponsors(),
+  });
+  await assertMigrated(runtime.context.database);
+  await runtime.start();
+  installShutdownHandler(runtime);
+  await runStartupJobs(runtime.jobs);
+});
