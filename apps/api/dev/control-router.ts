@@ -5,13 +5,14 @@ import { parseInput } from '../src/http/parse-input.js';
 import { ProblemError } from '../src/http/problem.js';
 import type { Runtime } from '../src/runtime.js';
 import type { SampleNetwork } from './air/sample-network.js';
+import { seedPollenHistory } from './pollen-stand-in.js';
 import { scenarioSchema, type Scenario } from './scenario.js';
 
 const airLevelSchema = z.strictObject({ cityId: z.string(), poor: z.boolean() });
 
 /** The routes that change the stand-ins. Each responds once the change has been ingested. */
 export function createControlRouter(
-  { jobs }: Runtime,
+  { context, jobs }: Runtime,
   scenario: Scenario,
   network: SampleNetwork,
 ): Router {
@@ -29,6 +30,10 @@ export function createControlRouter(
       // Each forecast day would wait for timeouts of its own.
       if (scenario.airFeed !== 'slow') await jobs.ingestAirForecast();
     }
+    if (scenario.pollenFeed !== previous.pollenFeed) {
+      await seedPollenHistory(context, scenario.pollenFeed);
+      await jobs.ingestPollen();
+    }
     response.json(scenario);
   });
 
@@ -39,6 +44,7 @@ export function createControlRouter(
       throw new ProblemError(400, `cityId: ${cityId} has no station nearby`, 'cityId');
     network.setPoor(airCityId, poor);
     await jobs.ingestAir('all');
+    await jobs.checkAlerts();
     response.sendStatus(204);
   });
 

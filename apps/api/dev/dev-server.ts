@@ -1,16 +1,17 @@
 import { fileURLToPath } from 'node:url';
-import express from 'express';
 import type { Config } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrations.js';
-import { startListening } from '../src/http/listen.js';
 import { runStartupJobs } from '../src/jobs/schedules.js';
 import type { Logger } from '../src/logger.js';
 import { createRuntime } from '../src/runtime.js';
 import { loadSponsors } from '../src/sponsors/load-sponsors.js';
-import { createAirPortalStandIn } from './air/portal-stand-in.js';
 import { createSampleNetwork } from './air/sample-network.js';
 import { createApiFaultRouter } from './api-faults.js';
 import { createControlRouter } from './control-router.js';
+import { createFakePushSender } from './fake-push-sender.js';
+import { startFeedStandIn } from './feed-stand-in.js';
+import { createNotificationsRouter } from './notifications-router.js';
+import { seedPollenHistory } from './pollen-stand-in.js';
 import { DEFAULT_SCENARIO } from './scenario.js';
 
 const STAND_IN_TIMEOUT_MS = 2000;
@@ -31,29 +32,27 @@ export async function startDevServer(
 ): Promise<DevServer> {
   const scenario = { ...DEFAULT_SCENARIO };
   const network = createSampleNetwork(getNow);
-  const feeds = express().use(
-    '/iskzl',
-    createAirPortalStandIn(network, () => scenario.airFeed, getNow),
-  );
-  const feedListener = await startListening(feeds, 0, '127.0.0.1');
-  const feedOrigin = `http://127.0.0.1:${feedListener.port}`;
+  const feeds = await startFeedStandIn(network, scenario, getNow);
+  const pushSender = createFakePushSender();
 
   const runtime = createRuntime({
     config: {
       ...config,
-      AIR_FEED_URL: `${feedOrigin}/iskzl`,
-      POLLEN_FEED_URL: `${feedOrigin}/hr/peludna-prognoza`,
+      ...feeds.urls,
       FEED_REQUEST_INTERVAL_MS: 0,
       FEED_TIMEOUT_MS: STAND_IN_TIMEOUT_MS,
     },
     logger,
     getNow,
+    pushSender,
     sponsors: loadSponsors(fileURLToPath(new URL('./sponsors', import.meta.url))),
   });
   await migrateDatabase(runtime.context.database);
+  await seedPollenHistory(runtime.context, scenario.pollenFeed);
   await runStartupJobs(runtime.jobs);
   const port = await runtime.start([
     createControlRouter(runtime, scenario, network),
+    createNotificationsRouter(pushSender),
     createApiFaultRouter(() => scenario.api),
   ]);
 
@@ -61,7 +60,7 @@ export async function startDevServer(
     port,
     async stop() {
       await runtime.stop();
-      await feedListener.close();
+      await feeds.close();
     },
   };
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { POLLEN_SCENARIOS } from './pollen-stand-in.js';
 
 const serviceModeSchema = z.enum(['normal', 'slow', 'unavailable', 'empty']);
 
 export const scenarioSchema = z.strictObject({
   api: serviceModeSchema,
   airFeed: serviceModeSchema,
-  pollenFeed: z.enum(['season', 'off-season', 'forecast-only', 'stale', 'unavailable']),
+  pollenFeed: z.enum(POLLEN_SCENARIOS),
 });
 
 export type ServiceMode = z.infer<typeof serviceModeSchema>;

@@ -1,3 +1,4 @@
+import { createRelaySender } from './alerts/relay-sender.js';
 import { runCommand } from './commands/run-command.js';
 import { readConfig } from './config.js';
 import { assertMigrated } from './db/migrations.js';
@@ -9,11 +10,13 @@ import { loadSponsors } from './sponsors/load-sponsors.js';
 
 await runCommand(async () => {
   const config = readConfig();
+  const logger = createLogger(config.LOG_LEVEL);
   const runtime = createRuntime({
     config,
-    logger: createLogger(config.LOG_LEVEL),
+    logger,
     getNow: () => new Date(),
     sponsors: loadSponsors(),
+    pushSender: config.PUSH_RELAY_URL ? createRelaySender(config.PUSH_RELAY_URL, logger) : null,
   });
   await assertMigrated(runtime.context.database);
   await runtime.start();

@@ -36,7 +36,7 @@ export function createRuntime({ config, logger, getNow, ...adapters }: RuntimeOp
   const apiRouters = createApiRouters(context, adapters);
   const jobRunner = createJobRunner(context, shutdown.signal);
   const feedSources = createFeedSources(config, shutdown.signal);
-  const jobs = createJobs(context, jobRunner, feedSources);
+  const jobs = createJobs(context, jobRunner, feedSources, adapters.pushSender);
   let scheduler: Scheduler | undefined;
   let listener: HttpListener | undefined;
 

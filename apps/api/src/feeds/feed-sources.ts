@@ -1,11 +1,11 @@
 import type { FeedConfig } from '../config.js';
 import type { AirPortal } from './air-portal.js';
-import { createFeedClient, type FeedClient } from './feed-client.js';
+import { createFeedClient } from './feed-client.js';
+import { createPollenFeed, type PollenFeed } from './pollen-feed.js';
 
 export interface FeedSources {
   airPortal: AirPortal;
-  pollenClient: FeedClient;
-  pollenUrl: string;
+  pollenFeed: PollenFeed;
 }
 
 /** Creates one paced client per upstream host. `signal` aborts the requests of both. */
@@ -17,7 +17,6 @@ export function createFeedSources(config: FeedConfig, signal?: AbortSignal): Fee
   };
   return {
     airPortal: { client: createFeedClient(options), baseUrl: config.AIR_FEED_URL },
-    pollenClient: createFeedClient(options),
-    pollenUrl: config.POLLEN_FEED_URL,
+    pollenFeed: createPollenFeed(config.POLLEN_FEED_URL, createFeedClient(options)),
   };
 }
