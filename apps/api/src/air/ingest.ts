@@ -63,9 +63,13 @@ async function fetchSeries(
   }
 }
 
+function hasFreshValue({ values }: MeasuredSeries, now: Date): boolean {
+  return [...values.keys()].some((time) => !isAirStale(time, now));
+}
+
 /**
  * Stores the portal's new values city by city. Throws when the feed counts as failing: the
- * catalogue or most series fail, the run takes too long, or no city has a fresh reading after it.
+ * catalogue or most series fail, the run takes too long, or no series has a fresh value.
  */
 export async function ingestAir(
   context: ServerContext,
@@ -80,6 +84,8 @@ export async function ingestAir(
   );
 
   let failureCount = 0;
+  // A series that is not requested is up to date.
+  let freshCount = catalog.length - requests.length;
   for (const cityId of new Set(requests.map(({ series }) => series.station.cityId))) {
     const citySeries: MeasuredSeries[] = [];
     for (const request of requests.filter(({ series }) => series.station.cityId === cityId)) {
@@ -91,12 +97,11 @@ export async function ingestAir(
     }
     await saveCityMeasurements(database, cityId, citySeries);
     responseCache.clear();
+    freshCount += citySeries.filter((series) => hasFreshValue(series, getNow())).length;
   }
 
   if (failureCount > catalog.length / 2) {
     throw new Error(`${failureCount} of ${catalog.length} air series failed`);
   }
-  if ((await listCurrentReadings(database)).every(({ time }) => isAirStale(time, getNow()))) {
-    throw new Error('The air feed has no fresh value for any city');
-  }
+  if (freshCount === 0) throw new Error(`None of ${catalog.length} air series has a fresh value`);
 }

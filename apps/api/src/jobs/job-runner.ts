@@ -3,7 +3,7 @@ import { runWithAdvisoryLock } from '../db/advisory-lock.js';
 import { saveFeedStatus } from '../status/repository.js';
 import type { FeedName } from '../status/schemas.js';
 
-type Task = () => Promise<unknown>;
+type Task = (shutdownSignal: AbortSignal) => Promise<unknown>;
 
 export interface JobRunner {
   /**
@@ -24,7 +24,7 @@ export function createJobRunner(context: ServerContext, shutdownSignal: AbortSig
   async function executeJob(jobName: string, task: Task): Promise<void> {
     if (shutdownSignal.aborted) return;
     const startTime = performance.now();
-    const hasRun = await runWithAdvisoryLock(database, jobName, task);
+    const hasRun = await runWithAdvisoryLock(database, jobName, () => task(shutdownSignal));
     const durationMs = Math.round(performance.now() - startTime);
     logger.info({ jobName, durationMs }, hasRun ? 'Job completed' : 'Job runs on another instance');
   }
@@ -42,7 +42,7 @@ export function createJobRunner(context: ServerContext, shutdownSignal: AbortSig
 
   async function recordIngest(feed: FeedName, task: Task): Promise<void> {
     try {
-      await task();
+      await task(shutdownSignal);
       await saveFeedStatus(database, { feed, failing: false, lastSuccessAt: getNow() });
     } catch (error) {
       if (!shutdownSignal.aborted) await saveFeedStatus(database, { feed, failing: true });
