@@ -109,6 +109,11 @@ describe('parsePollenPage', () => {
     expect(parsePlants().rows).toEqual([]);
   });
 
+  it("accepts a page on which a news title precedes the station's", () => {
+    const html = `<div class="views-field-title">Novosti</div>${renderStation({ name: 'Zagreb', plants: [grasses] })}`;
+    expect(parsePollenPage(html, 'Zagreb', TODAY).rows).toEqual([grassesRow]);
+  });
+
   it("rejects another station's page", () => {
     const html = renderStation({ name: 'Split', plants: [grasses] });
     expect(() => parsePollenPage(html, 'Zagreb', TODAY)).toThrow('expected station Zagreb');

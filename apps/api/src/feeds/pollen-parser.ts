@@ -1,4 +1,4 @@
-import { load } from 'cheerio';
+import { load, type CheerioAPI } from 'cheerio';
 import { z } from 'zod';
 import { ALLERGENS } from '../pollen/catalog.js';
 import type { PollenLevel } from '../pollen/schemas.js';
@@ -92,14 +92,23 @@ export function parseStationIds(
   return stationIds;
 }
 
+/** Returns whether the page has a title. Throws if it has titles and none names `stationName`. */
+function verifyStationTitle($: CheerioAPI, stationName: string): boolean {
+  // The site's other lists, such as its news, can use the same class.
+  const titles = $('.views-field-title')
+    .toArray()
+    .map((element) => normalizeText($(element).text()));
+  if (titles.length === 0) return false;
+  if (titles.some((title) => title.split(' ').includes(normalizeText(stationName)))) return true;
+  throw new Error(
+    `Pollen page: expected station ${stationName}, received "${titles.join('", "')}"`,
+  );
+}
+
 /** Parses one station's page. Throws if it is another station's, or lists plants but yields no row. */
 export function parsePollenPage(html: string, stationName: string, today: string): PollenPage {
   const $ = load(html);
-  const title = normalizeText($('.views-field-title').first().text());
-  if (title !== '' && title !== normalizeText(stationName)) {
-    throw new Error(`Pollen page: expected station ${stationName}, received "${title}"`);
-  }
-
+  const hasTitle = verifyStationTitle($, stationName);
   const rowsByKey = new Map<string, PollenRow>();
   const warnings: string[] = [];
   const elements = $('.biljka-naslov, .mjerenje-container');
@@ -132,7 +141,7 @@ export function parsePollenPage(html: string, stationName: string, today: string
   }
 
   // Off-season, a station's page has its title and no plants.
-  const isOffSeasonPage = title !== '' && elements.length === 0;
+  const isOffSeasonPage = hasTitle && elements.length === 0;
   if (rowsByKey.size === 0 && !isOffSeasonPage) {
     throw new Error(
       `Pollen page of ${stationName}: no readable row (${warnings[0] ?? 'no known markup'})`,
