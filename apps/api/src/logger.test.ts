@@ -1,0 +1,14 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { createLogger } from './logger.js';
+
+it('logs the cause of a failed query without its parameters or row values', () => {
+  const lines: string[] = [];
+  const cause = Object.assign(new Error('duplicate key'), { detail: 'Key (token)=(ios:secret)' });
+  const err = new DrizzleQueryError('insert', ['ios:secret'], cause);
+
+  createLogger('info', { write: (line) => lines.push(line) }).error({ err }, 'Failed');
+
+  expect(lines.join()).toContain('duplicate key');
+  expect(lines.join()).not.toContain('ios:secret');
+});
