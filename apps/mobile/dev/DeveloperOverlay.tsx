@@ -1,0 +1,3 @@
+export function DeveloperOverlay(): null {
+  return null;
+}

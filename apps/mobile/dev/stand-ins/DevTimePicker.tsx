@@ -1,0 +1,3 @@
+export function DevTimePicker(): null {
+  return null;
+}

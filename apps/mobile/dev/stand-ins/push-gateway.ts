@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/adapters/push/push-gateway';
+
+export function createDevPushGateway(): PushGateway {
+  return {};
+}

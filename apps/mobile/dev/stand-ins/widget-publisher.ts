@@ -1,0 +1,5 @@
+import type { WidgetPublisher } from '@/adapters/widgets/widget-publisher';
+
+export function createDevWidgetPublisher(): WidgetPublisher {
+  return {};
+}

@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createExpoFileGateway } from '@/adapters/files/expo-file-gateway';
+import { createExpoLocationProvider } from '@/adapters/location/expo-location-provider';
+import { NativeMapView } from '@/adapters/map/NativeMapView';
+import { setNativeAppearance } from '@/adapters/native-appearance';
+import { createExpoPushGateway } from '@/adapters/push/expo-push-gateway';
+import type { Services } from '@/adapters/services';
+import { NativeTimePicker } from '@/adapters/time-picker/NativeTimePicker';
+import { createNativeWidgetPublisher } from '@/adapters/widgets/native-widget-publisher';
+import { resolveApiUrl } from '@/api/api-url';
+import { LahorApp } from '@/startup/LahorApp';
+
+const services: Services = {
+  apiUrl: resolveApiUrl(),
+  files: createExpoFileGateway(),
+  location: createExpoLocationProvider(),
+  pushGateway: createExpoPushGateway(),
+  widgets: createNativeWidgetPublisher(),
+  MapView: NativeMapView,
+  TimePicker: NativeTimePicker,
+  setNativeAppearance,
+};
+
+registerRootComponent(() => createElement(LahorApp, { services }));

@@ -1,0 +1,5 @@
+import type { FileGateway } from './file-gateway';
+
+export function createExpoFileGateway(): FileGateway {
+  return {};
+}

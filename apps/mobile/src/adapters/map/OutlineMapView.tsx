@@ -1,0 +1,3 @@
+export function OutlineMapView(): null {
+  return null;
+}

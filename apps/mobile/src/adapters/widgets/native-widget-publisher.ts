@@ -1,0 +1,5 @@
+import type { WidgetPublisher } from './widget-publisher';
+
+export function createNativeWidgetPublisher(): WidgetPublisher {
+  return {};
+}

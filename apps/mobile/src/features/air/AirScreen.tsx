@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenLayout } from '@/components/ScreenLayout';
+
+export function AirScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <ScreenLayout navigation="tab" title={t('tab.air')} />;
+}

@@ -1,0 +1,72 @@
+export const hr = {
+  tab: { air: 'Zrak', pollen: 'Pelud', diary: 'Dnevnik', more: 'Više' },
+  action: {
+    back: 'Natrag',
+    close: 'Zatvori',
+    cancel: 'Odustani',
+    done: 'Gotovo',
+    retry: 'Pokušaj ponovno',
+    refresh: 'Osvježi',
+    clearSearch: 'Očisti pretragu',
+  },
+  loading: 'Učitavanje',
+  day: { today: 'Danas', yesterday: 'Jučer', tomorrow: 'Sutra' },
+  timestamp: {
+    today: 'danas u {{time}}',
+    yesterday: 'jučer u {{time}}',
+    earlier: '{{date}} u {{time}}',
+  },
+  datePattern: {
+    short: 'd. M.',
+    long: 'd. MMMM',
+    withYear: 'd. M. yyyy.',
+    withWeekday: 'EEEE, d. MMMM',
+    weekday: 'EEEE',
+    weekdayShort: 'EEE',
+    month: 'LLLL yyyy.',
+  },
+  decimalSeparator: ',',
+  indexName: 'Europski indeks kvalitete zraka',
+  band: {
+    good: 'Dobro',
+    fair: 'Prihvatljivo',
+    moderate: 'Umjereno',
+    poor: 'Loše',
+    very_poor: 'Vrlo loše',
+    extremely_poor: 'Izuzetno loše',
+  },
+  pollenLevel: { none: 'Nema', low: 'Niska', moderate: 'Umjerena', high: 'Visoka' },
+  myCity: 'Moj grad',
+  noCurrentReading: 'Nema trenutačnog mjerenja',
+  particlesNotMeasured: 'Čestice nisu izmjerene',
+  outOfDate: 'Zastarjelo',
+  lastUpdated: 'Ažurirano {{timestamp}}',
+  refreshFailed: {
+    offline: 'Osvježavanje nije uspjelo. Provjerite vezu.',
+    server: 'Osvježavanje nije uspjelo. Pokušajte malo poslije.',
+  },
+  loadError: {
+    offline: {
+      title: 'Niste povezani s internetom',
+      message: 'Čim se povežete, podaci će se sami učitati.',
+    },
+    server: {
+      title: 'Podaci se nisu učitali',
+      message: 'Lahor trenutačno ne odgovara. Nastavit ćemo pokušavati.',
+    },
+  },
+  freshness: {
+    staleTitle: 'Podaci su možda zastarjeli',
+    offline: 'Niste povezani s internetom.',
+    server: 'Lahor trenutačno ne odgovara.',
+    outage: 'Službeni izvor trenutačno nije dostupan.',
+    delayed: 'Novije mjerenje nije objavljeno.',
+    lastUpdated: 'Ažurirano {{timestamp}}.',
+  },
+  preferencesNotSaved: 'Vaš odabir nije spremljen. Možda je pohrana telefona puna.',
+  crash: {
+    title: 'Nešto je pošlo po zlu',
+    message:
+      'Vaš dnevnik i postavke netaknuti su. Pokušajte ponovno ili zatvorite pa otvorite Lahor.',
+  },
+};

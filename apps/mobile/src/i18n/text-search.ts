@@ -1,0 +1,20 @@
+/** Lower-cases `text` and removes diacritics. "đ" has no decomposition, and is typed as "d" or "dj". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .trim()
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/đ|dj/g, 'd');
+}
+
+export function matchesSearch(text: string, searchText: string): boolean {
+  return normalizeSearchText(text).includes(normalizeSearchText(searchText));
+}
+
+const croatianCollator = new Intl.Collator('hr');
+
+/** Compares names in Croatian alphabetical order. */
+export function compareNames(left: string, right: string): number {
+  return croatianCollator.compare(left, right);
+}
