@@ -1,1 +1,1 @@
-export const hr = {};
+export const hr = { linkNotOpened: 'Poveznicu nije moguće otvoriti.' };

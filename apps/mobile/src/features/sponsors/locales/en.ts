@@ -1,1 +1,1 @@
-export const en = {};
+export const en = { label: 'Sponsored', hint: 'Opens the sponsor’s website' };

@@ -1,1 +1,1 @@
-export const hr = {};
+export const hr = { label: 'Sponzorirano', hint: 'Otvara mrežnu stranicu sponzora' };
