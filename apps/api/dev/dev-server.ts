@@ -3,7 +3,7 @@ import type { Config } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrations.js';
 import { runStartupJobs } from '../src/jobs/schedules.js';
 import type { Logger } from '../src/logger.js';
-import { createRuntime } from '../src/runtime.js';
+import { createRuntime, type Runtime } from '../src/runtime.js';
 import { loadSponsors } from '../src/sponsors/load-sponsors.js';
 import { createSampleNetwork } from './air/sample-network.js';
 import { createApiFaultRouter } from './api-faults.js';
@@ -16,9 +16,8 @@ import { DEFAULT_SCENARIO } from './scenario.js';
 
 const STAND_IN_TIMEOUT_MS = 2000;
 
-export interface DevServer {
+export interface DevServer extends Pick<Runtime, 'startSchedules' | 'stop'> {
   port: number;
-  stop: () => Promise<void>;
 }
 
 /**
@@ -50,7 +49,7 @@ export async function startDevServer(
   await migrateDatabase(runtime.context.database);
   await seedPollenHistory(runtime.context, scenario.pollenFeed);
   await runStartupJobs(runtime.jobs);
-  const port = await runtime.start([
+  const port = await runtime.listen([
     createControlRouter(runtime, scenario, network),
     createNotificationsRouter(pushSender),
     createApiFaultRouter(() => scenario.api),
@@ -58,6 +57,7 @@ export async function startDevServer(
 
   return {
     port,
+    startSchedules: runtime.startSchedules,
     async stop() {
       await runtime.stop();
       await feeds.close();

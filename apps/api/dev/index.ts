@@ -16,5 +16,6 @@ await runCommand(async () => {
     config.LOG_LEVEL,
     pretty({ ignore: 'pid,hostname', singleLine: true }),
   );
-  await startDevServer(config, logger, () => new Date());
+  const server = await startDevServer(config, logger, () => new Date());
+  await server.startSchedules();
 });

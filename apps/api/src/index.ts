@@ -19,7 +19,8 @@ await runCommand(async () => {
     pushSender: config.PUSH_RELAY_URL ? createRelaySender(config.PUSH_RELAY_URL, logger) : null,
   });
   await assertMigrated(runtime.context.database);
-  await runtime.start();
+  await runtime.startSchedules();
+  await runtime.listen();
   installShutdownHandler(runtime);
   await runStartupJobs(runtime.jobs);
 });

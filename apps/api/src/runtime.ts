@@ -23,8 +23,9 @@ export interface RuntimeOptions extends Adapters {
 export interface Runtime {
   context: ServerContext;
   jobs: Jobs;
-  /** Starts the schedules, serves `leadingRouters` and then the API, and returns the port. */
-  start: (leadingRouters?: Router[]) => Promise<number>;
+  startSchedules: () => Promise<void>;
+  /** Serves `leadingRouters` and then the API, and returns the port. */
+  listen: (leadingRouters?: Router[]) => Promise<number>;
   /** Aborts feed requests, lets the requests and jobs in progress end, and closes the pool. */
   stop: () => Promise<void>;
 }
@@ -43,8 +44,10 @@ export function createRuntime({ config, logger, getNow, ...adapters }: RuntimeOp
   return {
     context,
     jobs,
-    async start(leadingRouters = []) {
+    async startSchedules() {
       scheduler = await startScheduler(context, listSchedules(jobs));
+    },
+    async listen(leadingRouters = []) {
       const app = buildServer(config, logger, [...leadingRouters, ...apiRouters]);
       listener = await startListening(app, config.PORT);
       logger.info({ port: listener.port }, 'Server listening');

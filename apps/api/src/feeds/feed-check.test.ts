@@ -12,7 +12,7 @@ async function collectResults(scenario: Partial<Scenario> = {}) {
   const source = { series: [{ station: ZAGREB_1, pollutant: 'NO2' as const }], getValue: () => 30 };
   const feeds = await startFeedStandIn(source, { ...DEFAULT_SCENARIO, ...scenario }, () => NOW);
   onTestFinished(feeds.close);
-  const config = createTestConfig({ ...feeds.urls, FEED_REQUEST_INTERVAL_MS: '0' });
+  const config = createTestConfig(feeds.urls);
   const results = [];
   for await (const result of checkFeeds(createFeedSources(config), NOW)) results.push(result);
   return results;

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+import { onTestFinished } from 'vitest';
+
+/**
+ * Forwards a loopback port to the PostgreSQL of `databaseUrl` until the current test ends, so
+ * that a test can simulate a restart without disturbing the database's other users.
+ */
+export async function startDatabaseProxy(databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  const target = { host: url.hostname, port: Number(url.port || 5432) };
+  const sockets = new Set<Socket>();
+  let isAvailable = true;
+
+  const server = createServer((socket) => {
+    if (!isAvailable) {
+      socket.destroy();
+      return;
+    }
+    sockets.add(socket);
+    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  function setAvailable(value: boolean) {
+    isAvailable = value;
+    if (!value) for (const socket of sockets) socket.destroy();
+  }
+
+  onTestFinished(() => {
+    setAvailable(false);
+    server.close();
+  });
+  url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return { url: url.href, setAvailable };
+}
