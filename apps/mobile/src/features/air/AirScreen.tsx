@@ -1,9 +1,85 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useRefresh } from '@/api/use-refresh';
+import { SkeletonBox, SkeletonRows } from '@/components/LoadingView';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { SponsorSlot } from '@/features/sponsors/SponsorSlot';
+import { usePreferences } from '@/store/preferences';
+import { cornerRadius, MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { useNow } from '@/time/use-now';
+
+import { joinPhrases, useAirText, type AirText } from './air-text';
+import { AirShortcuts, CityDetailLink } from './AirShortcuts';
+import type { CityAir } from './city-air';
+import { CityAirStatus } from './CityAirStatus';
+import { ForecastSection } from './ForecastSection';
+import { HourlyChartCard } from './history/HourlyChartCard';
+import { IndexExplanation } from './IndexExplanation';
+import { PollutantList } from './pollutant-list/PollutantList';
+import { POLLUTANT_CODES } from './pollutants';
+import { ReadingHero } from './reading/ReadingHero';
+import { CITY_AIR_RESOURCES, useCityAir } from './use-city-air';
+
+function formatSubtitle(cityAir: CityAir, now: number, text: AirText): string | undefined {
+  const { t, formatTimestamp } = text;
+  if (cityAir.status === 'missing') return t(`missingReading.${cityAir.cause}.subtitle`);
+  if (cityAir.status !== 'measured') return undefined;
+  return joinPhrases([
+    t('measured', { timestamp: formatTimestamp(cityAir.reading.time, now) }),
+    t('stationCount', { count: cityAir.reading.stationCount }),
+  ]);
+}
+
+function AirSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBox height={280} borderRadius={cornerRadius.hero} />
+      <SkeletonBox height={MIN_TOUCH_SIZE} borderRadius={cornerRadius.button} />
+      <SkeletonRows rowCount={POLLUTANT_CODES.length} />
+    </>
+  );
+}
 
 export function AirScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <ScreenLayout navigation="tab" title={t('tab.air')} />;
+  const text = useAirText();
+  const now = useNow();
+  const cityId = usePreferences((preferences) => preferences.cityId);
+  const cityAir = useCityAir(cityId, now);
+  const refresh = useRefresh(CITY_AIR_RESOURCES);
+
+  return (
+    <ScreenLayout
+      navigation="tab"
+      title={cityAir.city?.name ?? text.t('common:tab.air')}
+      subtitle={formatSubtitle(cityAir, now, text)}
+      titleAction={{ hint: text.t('changeCity'), onPress: () => router.navigate('/cities') }}
+      trailing={<IndexExplanation />}
+      refresh={refresh}
+    >
+      <CityAirStatus cityAir={cityAir} now={now} refresh={refresh} skeleton={<AirSkeleton />} />
+      {cityAir.status === 'measured' && (
+        <>
+          <ReadingHero reading={cityAir.reading} isStale={cityAir.isStale} />
+          <AirShortcuts cityId={cityAir.city.id} />
+          <PollutantList reading={cityAir.reading} isStale={cityAir.isStale} />
+          <HourlyChartCard
+            key={cityAir.city.id}
+            cityId={cityAir.city.id}
+            measure="index"
+            now={now}
+            control={<CityDetailLink cityId={cityAir.city.id} />}
+          />
+          <ForecastSection cityId={cityAir.city.id} now={now} />
+        </>
+      )}
+      {cityAir.status === 'missing' && (
+        <>
+          <ForecastSection cityId={cityAir.city.id} now={now} />
+          <AirShortcuts cityId={cityAir.city.id} />
+        </>
+      )}
+      <SponsorSlot screen="air" />
+    </ScreenLayout>
+  );
 }

@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import { requireCatalogItems } from '@/api/catalog';
 import {
   getAirForecast,
   getAirHistory,
@@ -21,7 +22,7 @@ export const currentAirQuery = queryOptions({
 
 export const pollutantScalesQuery = queryOptions({
   queryKey: ['air', 'scale'],
-  queryFn: async () => (await listPollutantScales()).data,
+  queryFn: async () => requireCatalogItems((await listPollutantScales()).data, 'pollutant scale'),
 });
 
 export function createAirHoursQuery(cityId: string): QueryDefinition<AirReading[]> {

@@ -1,0 +1,1 @@
+export { CityDetailScreen as default } from '@/features/air/CityDetailScreen';

@@ -1,0 +1,96 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { Text } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ThemeProvider } from 'react-native-paper';
+
+import { lightTheme } from '@/theme/theme';
+
+import { BarChart } from './BarChart';
+import * as axesModule from './ChartAxes';
+import * as plotModule from './ChartPlot';
+
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
+
+const points = [10, undefined, 30, 40, undefined].map((value, index) => ({
+  key: String(index),
+  bar: value && { value, tone: lightTheme.palette.neutral },
+  axisLabel: `Day ${index}`,
+  description: `Day ${index}: ${value ?? 'gap'}`,
+}));
+
+/** Renders columns that are 100 points wide. */
+function renderChart() {
+  render(
+    <ThemeProvider theme={lightTheme}>
+      <BarChart
+        label="Chart"
+        points={points}
+        renderReadout={(point) => <Text>{point.description}</Text>}
+      />
+    </ThemeProvider>,
+  );
+  fireEvent(screen.getAllByTestId('chart-bar')[0], 'layout', {
+    nativeEvent: { layout: { width: 500 } },
+  });
+}
+
+function dragThrough(...positions) {
+  const events = positions.map((x) => ({ x }));
+  act(() => fireGestureHandler(getByGestureTestId('chart-drag'), events));
+}
+
+function performAction(actionName) {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+it('draws no bar for a gap', () => {
+  renderChart();
+  expect(screen.getAllByTestId('chart-bar')).toHaveLength(3);
+});
+
+it('starts at the last point with data', () => {
+  renderChart();
+  expect(screen.getByText('Day 3: 40')).toBeOnTheScreen();
+});
+
+it('selects the tapped column', () => {
+  renderChart();
+  act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 250 }]));
+  expect(screen.getByText('Day 2: 30')).toBeOnTheScreen();
+});
+
+it('re-renders neither the plot nor the axes during a drag', () => {
+  const renderSpies = [jest.spyOn(plotModule, 'ChartPlot'), jest.spyOn(axesModule, 'ChartAxes')];
+  const getRenderCounts = () => renderSpies.map((spy) => spy.mock.calls.length);
+  renderChart();
+  const initialRenderCounts = getRenderCounts();
+
+  dragThrough(350, 250, 150, 50);
+
+  expect(screen.getByText('Day 0: 10')).toBeOnTheScreen();
+  expect(initialRenderCounts).not.toContain(0);
+  expect(getRenderCounts()).toEqual(initialRenderCounts);
+});
+
+it('gives haptic feedback once per selected column', () => {
+  renderChart();
+  dragThrough(10, 20);
+  dragThrough(30, 40);
+  dragThrough(210, 220);
+  expect(selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+it('lets a screen reader step onto a gap', () => {
+  renderChart();
+  performAction('decrement');
+  performAction('decrement');
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Day 1: gap' });
+});
+
+it('stops a screen reader at the last point', () => {
+  renderChart();
+  performAction('increment');
+  performAction('increment');
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Day 4: gap' });
+});

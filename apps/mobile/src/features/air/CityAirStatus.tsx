@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Refresh } from '@/api/use-refresh';
+import { EmptyView } from '@/components/EmptyView';
+import { ErrorView } from '@/components/ErrorView';
+import { LoadingView } from '@/components/LoadingView';
+import { FreshnessBanner } from '@/features/status/FreshnessBanner';
+
+import { currentAirQuery } from './air-queries';
+import { useAirText } from './air-text';
+import { hasStaleReading, type CityAir } from './city-air';
+import { MissingReadingHero } from './reading/MissingReadingHero';
+import { NearbyReadings } from './reading/NearbyReadings';
+
+interface CityAirStatusProps {
+  cityAir: CityAir;
+  now: number;
+  refresh: Refresh;
+  skeleton: ReactNode;
+}
+
+/** The top of both air screens: why the reading is absent or may be out of date, if it is. */
+export function CityAirStatus({
+  cityAir,
+  now,
+  refresh,
+  skeleton,
+}: CityAirStatusProps): ReactElement {
+  const { t } = useAirText();
+  const readings = useQuery(currentAirQuery);
+
+  if (cityAir.status === 'loading') return <LoadingView>{skeleton}</LoadingView>;
+  if (cityAir.status === 'failed') return <ErrorView refresh={refresh} />;
+  if (cityAir.status === 'unknownCity') {
+    return (
+      <EmptyView
+        icon="location-outline"
+        title={t('unknownCity.title')}
+        message={t('unknownCity.message')}
+        action={{ label: t('unknownCity.action'), onPress: () => router.navigate('/cities') }}
+      />
+    );
+  }
+  return (
+    <>
+      <FreshnessBanner feed="air" query={readings} isStale={hasStaleReading(cityAir)} />
+      {cityAir.status === 'missing' && (
+        <>
+          <MissingReadingHero cause={cityAir.cause} />
+          <NearbyReadings nearbyReadings={cityAir.nearbyReadings} now={now} />
+        </>
+      )}
+    </>
+  );
+}

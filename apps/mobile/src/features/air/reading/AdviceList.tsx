@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { usePalette } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+import { useAirText } from '../air-text';
+import type { CurrentReading } from '../city-air';
+import { listAdvice, type AdviceItem } from './advice';
+
+export function AdviceList(current: CurrentReading): ReactElement {
+  const text = useAirText();
+  const palette = usePalette();
+  const appearances: Record<AdviceItem['kind'], { icon: IconName; color?: string }> = {
+    stale: { icon: 'time-outline', color: palette.warning.onTint },
+    partial: { icon: 'alert-circle-outline', color: palette.warning.onTint },
+    spike: { icon: 'trending-up-outline', color: palette.error },
+    everyone: { icon: 'walk-outline' },
+    sensitive: { icon: 'heart-outline' },
+  };
+  return (
+    <View style={styles.list}>
+      {listAdvice(current, text).map(({ kind, title, message }) => (
+        <View key={kind} accessible style={styles.item}>
+          <Icon name={appearances[kind].icon} color={appearances[kind].color} />
+          <View style={styles.text}>
+            <AppText weight="semibold" color={appearances[kind].color}>
+              {title}
+            </AppText>
+            <AppText>{message}</AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  item: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  text: { flex: 1 },
+});
