@@ -1,0 +1,73 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { usePalette } from '@/theme/theme';
+
+import croatia from '../../../../assets/map/croatia.json';
+import neighbors from '../../../../assets/map/neighbors.json';
+import { useMapColors } from '../map-colors';
+import type { MapRegion, MapViewProps } from '../map-view';
+import { getLayerTransform, type Camera } from './camera';
+import { createPathData, type Size } from './projection';
+
+const CROATIA_PATH_DATA = createPathData(croatia);
+const NEIGHBORS_PATH_DATA = createPathData(neighbors);
+
+interface RegionShapeProps {
+  region: MapRegion;
+  scale: number;
+  isHighlighted?: boolean;
+}
+
+function RegionShape({ region, scale, isHighlighted }: RegionShapeProps): ReactElement {
+  const palette = usePalette();
+  const pathData = useMemo(() => createPathData(region.polygon), [region.polygon]);
+  const shape = { d: pathData, fill: region.fill ?? 'none' };
+
+  if (isHighlighted) return <Path {...shape} stroke={palette.text} strokeWidth={1.75 / scale} />;
+  if (region.fill) return <Path {...shape} fillOpacity={0.8} stroke={palette.card} />;
+  return <Path {...shape} stroke={palette.controlBorder} strokeDasharray={[3 / scale, 3 / scale]} />;
+}
+
+interface LandLayerProps extends Pick<MapViewProps, 'regions' | 'highlightedId'> {
+  viewport: Size;
+  camera: Camera;
+  /** The camera of the parent view's coordinate space. */
+  parentCamera: Camera;
+}
+
+/** Draws what `camera` sees. Android rasterises an SVG at its layout size, so that is `viewport`. */
+export function LandLayer({
+  viewport,
+  camera,
+  parentCamera,
+  regions = [],
+  highlightedId,
+}: LandLayerProps): ReactElement {
+  const colors = useMapColors();
+  const { offsetX, offsetY, scale } = camera;
+  const transform = getLayerTransform(camera, parentCamera, viewport);
+  const highlightedRegion = regions.find((region) => region.id === highlightedId);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.sea, transform }]}>
+      <Svg {...viewport}>
+        <G
+          transform={`translate(${offsetX} ${offsetY}) scale(${scale})`}
+          strokeWidth={0.8 / scale}
+          strokeLinejoin="round"
+        >
+          <Path d={NEIGHBORS_PATH_DATA} fill={colors.neighbor} stroke={colors.neighborBorder} />
+          <Path d={CROATIA_PATH_DATA} fill={colors.croatia} stroke={colors.croatiaBorder} />
+          {regions.map((region) => (
+            <RegionShape key={region.id} region={region} scale={scale} />
+          ))}
+          {highlightedRegion && (
+            <RegionShape region={highlightedRegion} scale={scale} isHighlighted />
+          )}
+        </G>
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { MapViewProps } from '../map-view';
+import { createInitialCamera, createOverviewCamera, getLayerTransform, MAX_SCALE } from './camera';
+import { findTappedId } from './hit-test';
+import { layOutLabels } from './label-layout';
+import { LandLayer } from './LandLayer';
+import { OutlineMarker } from './OutlineMarker';
+import type { Point, Size } from './projection';
+import { TapDetector } from './TapDetector';
+import { useCamera } from './use-camera';
+import { ZoomControls } from './ZoomControls';
+
+const ZOOM_STEP = 2;
+
+interface OutlineCanvasProps extends MapViewProps {
+  viewport: Size;
+}
+
+export function OutlineCanvas({
+  viewport,
+  markers,
+  regions,
+  highlightedId,
+  bottomInset,
+  onSelect,
+}: OutlineCanvasProps): ReactElement {
+  const initialCamera = createInitialCamera(viewport, bottomInset);
+  const { liveCamera, settledCamera, panAndPinchGesture, zoomByFactor, resetCamera } = useCamera(
+    initialCamera,
+    viewport,
+  );
+  const landStyle = useAnimatedStyle(() => ({
+    transform: getLayerTransform(initialCamera, liveCamera.get(), viewport),
+  }));
+  const labelFrames = layOutLabels(markers, settledCamera, viewport);
+  const layerProps = { viewport, regions, highlightedId, parentCamera: initialCamera };
+
+  function selectAtPoint(point: Point): void {
+    const id = findTappedId(point, liveCamera.get(), { markers, regions });
+    if (id) onSelect(id);
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={panAndPinchGesture}>
+        <View collapsable={false} style={styles.canvas}>
+          <TapDetector onTap={selectAtPoint} onDoubleTap={(point) => zoomByFactor(ZOOM_STEP, point)}>
+            <Animated.View aria-hidden style={[styles.land, landStyle]}>
+              {/* The overview fills what a gesture uncovers until the camera settles. */}
+              <LandLayer {...layerProps} camera={createOverviewCamera(viewport)} />
+              <LandLayer {...layerProps} camera={settledCamera} />
+            </Animated.View>
+          </TapDetector>
+          {markers.map((marker, index) => (
+            <OutlineMarker
+              key={marker.id}
+              marker={marker}
+              camera={liveCamera}
+              labelFrame={labelFrames.get(marker.id)}
+              zIndex={markers.length - index}
+              isHighlighted={marker.id === highlightedId}
+              onPress={() => onSelect(marker.id)}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      <ZoomControls
+        bottomInset={bottomInset}
+        canZoomIn={settledCamera.scale < MAX_SCALE}
+        canZoomOut={settledCamera.scale > initialCamera.scale}
+        onZoomIn={() => zoomByFactor(ZOOM_STEP)}
+        onZoomOut={() => zoomByFactor(1 / ZOOM_STEP)}
+        onReset={resetCamera}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+  land: { flex: 1, pointerEvents: 'none' },
+});

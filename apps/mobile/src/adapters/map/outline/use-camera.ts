@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  Easing,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { durationMs } from '@/theme/tokens';
+
+import { getViewportCenter, panCamera, zoomCamera, type Camera } from './camera';
+import type { Point, Size } from './projection';
+
+/** A released drag continues by the distance that its velocity covers in this time. */
+const INERTIA_SECONDS = 0.1;
+
+interface CameraControls {
+  /** Changes on the UI thread with every frame of a gesture or animation. */
+  liveCamera: SharedValue<Camera>;
+  /** The value of `liveCamera` when it last stopped. */
+  settledCamera: Camera;
+  panAndPinchGesture: ComposedGesture;
+  zoomByFactor: (factor: number, focalPoint?: Point) => void;
+  resetCamera: () => void;
+}
+
+export function useCamera(initialCamera: Camera, viewport: Size): CameraControls {
+  const liveCamera = useSharedValue(initialCamera);
+  const [settledCamera, setSettledCamera] = useState(initialCamera);
+  const inertiaSeconds = useReducedMotion() ? 0 : INERTIA_SECONDS;
+  const limits = { viewport, minScale: initialCamera.scale };
+
+  function animateCamera(target: Camera): void {
+    'worklet';
+    const timing = { duration: durationMs.long, easing: Easing.out(Easing.cubic) };
+    // An object animation mutates its start value, which React state can share.
+    liveCamera.set({ ...liveCamera.get() });
+    liveCamera.set(
+      withTiming({ ...target }, timing, (isFinished) => {
+        if (isFinished) scheduleOnRN(setSettledCamera, target);
+      }),
+    );
+  }
+
+  const panGesture = Gesture.Pan()
+    .withTestId('map-pan')
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      liveCamera.set(panCamera(liveCamera.get(), { x: changeX, y: changeY }, limits));
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      const delta = { x: velocityX * inertiaSeconds, y: velocityY * inertiaSeconds };
+      animateCamera(panCamera(liveCamera.get(), delta, limits));
+    });
+
+  const pinchGesture = Gesture.Pinch()
+    .withTestId('map-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, { x: focalX, y: focalY }, limits));
+    })
+    .onEnd(() => {
+      scheduleOnRN(setSettledCamera, { ...liveCamera.get() });
+    });
+
+  return {
+    liveCamera,
+    settledCamera,
+    panAndPinchGesture: Gesture.Simultaneous(panGesture, pinchGesture),
+    zoomByFactor: (factor, focalPoint = getViewportCenter(viewport)) =>
+      animateCamera(zoomCamera(liveCamera.get(), factor, focalPoint, limits)),
+    resetCamera: () => animateCamera(initialCamera),
+  };
+}
