@@ -24,7 +24,11 @@ export function OutlineMapView(props: MapViewProps): ReactElement {
       style={[styles.map, { backgroundColor: colors.neighbor }]}
     >
       {viewport && (
-        <OutlineCanvas key={`${viewport.width}x${viewport.height}`} viewport={viewport} {...props} />
+        <OutlineCanvas
+          key={`${viewport.width}x${viewport.height}`}
+          viewport={viewport}
+          {...props}
+        />
       )}
     </View>
   );

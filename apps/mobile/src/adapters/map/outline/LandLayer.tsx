@@ -27,7 +27,9 @@ function RegionShape({ region, scale, isHighlighted }: RegionShapeProps): ReactE
 
   if (isHighlighted) return <Path {...shape} stroke={palette.text} strokeWidth={1.75 / scale} />;
   if (region.fill) return <Path {...shape} fillOpacity={0.8} stroke={palette.card} />;
-  return <Path {...shape} stroke={palette.controlBorder} strokeDasharray={[3 / scale, 3 / scale]} />;
+  return (
+    <Path {...shape} stroke={palette.controlBorder} strokeDasharray={[3 / scale, 3 / scale]} />
+  );
 }
 
 interface LandLayerProps extends Pick<MapViewProps, 'regions' | 'highlightedId'> {

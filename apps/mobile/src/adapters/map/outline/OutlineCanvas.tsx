@@ -48,7 +48,10 @@ export function OutlineCanvas({
     <>
       <GestureDetector gesture={panAndPinchGesture}>
         <View collapsable={false} style={styles.canvas}>
-          <TapDetector onTap={selectAtPoint} onDoubleTap={(point) => zoomByFactor(ZOOM_STEP, point)}>
+          <TapDetector
+            onTap={selectAtPoint}
+            onDoubleTap={(point) => zoomByFactor(ZOOM_STEP, point)}
+          >
             <Animated.View aria-hidden style={[styles.land, landStyle]}>
               {/* The overview fills what a gesture uncovers until the camera settles. */}
               <LandLayer {...layerProps} camera={createOverviewCamera(viewport)} />

@@ -36,10 +36,8 @@ export function useCamera(initialCamera: Camera, viewport: Size): CameraControls
   function animateCamera(target: Camera): void {
     'worklet';
     const timing = { duration: durationMs.long, easing: Easing.out(Easing.cubic) };
-    // An object animation mutates its start value, which React state can share.
-    liveCamera.set({ ...liveCamera.get() });
     liveCamera.set(
-      withTiming({ ...target }, timing, (isFinished) => {
+      withTiming(target, timing, (isFinished) => {
         if (isFinished) scheduleOnRN(setSettledCamera, target);
       }),
     );
@@ -62,7 +60,7 @@ export function useCamera(initialCamera: Camera, viewport: Size): CameraControls
       liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, { x: focalX, y: focalY }, limits));
     })
     .onEnd(() => {
-      scheduleOnRN(setSettledCamera, { ...liveCamera.get() });
+      scheduleOnRN(setSettledCamera, liveCamera.get());
     });
 
   return {

@@ -1,1 +1,27 @@
-export const en = {};
+export const en = {
+  zoom: { in: 'Zoom in', out: 'Zoom out', reset: 'Show all of Croatia' },
+  air: {
+    title: 'Air map',
+    showList: 'Show as a list',
+    measuredAt: '{{band}} at {{time}}',
+    noStation: 'No monitoring station',
+    noIndex: 'Out of date or no reading',
+  },
+  pollen: {
+    title: 'Pollen map',
+    subtitle: 'Highest level today',
+    noData: 'No data',
+    noDataToday: 'No pollen data today',
+    offSeasonHint: 'Stations report less often outside the pollen season.',
+    lastMeasured: 'Last measurement: {{date}}',
+    source: {
+      measured: 'Measured in {{station}}, {{date}}',
+      forecast: 'Forecast for {{station}}, {{date}}',
+      none: '{{station}} station',
+    },
+    following: 'Following',
+    forecast: 'Forecast',
+    forecastOnly: 'Forecast, not measured yet',
+    notReported: 'Not reported',
+  },
+};

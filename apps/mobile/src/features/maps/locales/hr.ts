@@ -1,1 +1,27 @@
-export const hr = {};
+export const hr = {
+  zoom: { in: 'Povećaj', out: 'Smanji', reset: 'Prikaži cijelu Hrvatsku' },
+  air: {
+    title: 'Karta zraka',
+    showList: 'Prikaži kao popis',
+    measuredAt: '{{band}} u {{time}}',
+    noStation: 'Nema mjerne postaje',
+    noIndex: 'Zastarjelo ili bez mjerenja',
+  },
+  pollen: {
+    title: 'Karta peludi',
+    subtitle: 'Najviša današnja razina',
+    noData: 'Bez podataka',
+    noDataToday: 'Danas nema podataka o peludi',
+    offSeasonHint: 'Izvan sezone postaje rjeđe objavljuju podatke.',
+    lastMeasured: 'Zadnje mjerenje: {{date}}',
+    source: {
+      measured: 'Izmjereno {{date}} · postaja {{station}}',
+      forecast: 'Prognoza za {{date}} · postaja {{station}}',
+      none: 'Postaja {{station}}',
+    },
+    following: 'Pratite',
+    forecast: 'Prognoza',
+    forecastOnly: 'Prognoza, još nije izmjereno',
+    notReported: 'Nije objavljeno',
+  },
+};

@@ -1,0 +1,1 @@
+export { AirMapScreen as default } from '@/features/maps/AirMapScreen';

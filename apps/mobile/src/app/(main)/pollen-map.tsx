@@ -1,0 +1,1 @@
+export { PollenMapScreen as default } from '@/features/maps/PollenMapScreen';

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { LevelTag } from '@/components/LevelTag';
+import { PressableView } from '@/components/PressableView';
+import { AirBadge } from '@/features/air/AirBadge';
+import { POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
+import { useFormatter } from '@/i18n/formatter';
+import { usePreferences } from '@/store/preferences';
+import { spacing } from '@/theme/tokens';
+
+import type { RankingEntry } from './city-ranking';
+
+/** Below this window width, divided by the font scale, the band's name moves under the city's. */
+const MIN_TWO_COLUMN_WIDTH = 350;
+
+function useDetailLines(entry: RankingEntry, now: number): string[] {
+  const { t } = useTranslation(['ranking', 'common']);
+  const { formatNumber, formatTimestamp } = useFormatter();
+  if (entry.status === 'missing') return [t('notReporting')];
+
+  const { time, pollutants, mainPollutant, partial } = entry.reading;
+  if (entry.status === 'stale') {
+    return [t('lastMeasured', { timestamp: formatTimestamp(time, now) })];
+  }
+
+  const lines = [];
+  const pollutant = pollutants[mainPollutant];
+  if (pollutant) {
+    const concentration = `${formatNumber(pollutant.value)}\u00a0${pollutant.unit}`;
+    lines.push(`${POLLUTANT_SYMBOLS[mainPollutant]} · ${concentration}`);
+  }
+  if (partial) lines.push(t('common:particlesNotMeasured'));
+  return lines;
+}
+
+export function RankingRow({ entry, now }: { entry: RankingEntry; now: number }): ReactElement {
+  const { t } = useTranslation(['ranking', 'common']);
+  const { width, fontScale } = useWindowDimensions();
+  const { city, rank } = entry;
+  const isMyCity = usePreferences((preferences) => preferences.cityId === city.id);
+  const detailLines = useDetailLines(entry, now);
+  const freshReading = entry.status === 'fresh' ? entry.reading : undefined;
+  const bandName = freshReading && t(`common:band.${freshReading.band}`);
+  const hasBandColumn = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+
+  const bandLabel = bandName ? (
+    <AppText variant="small" weight="medium" secondary={hasBandColumn}>
+      {bandName}
+    </AppText>
+  ) : null;
+  const labelParts = [
+    city.name,
+    isMyCity && t('common:myCity'),
+    rank && t('rank', { rank }),
+    freshReading && t('index', { eaqi: freshReading.eaqi }),
+    bandName,
+    ...detailLines,
+  ];
+
+  return (
+    <PressableView
+      testID="ranking-row"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => router.push(`/city/${city.id}`)}
+      style={styles.row}
+    >
+      {rank !== undefined && (
+        <AppText variant="small" secondary tabular maxFontSizeMultiplier={1.2} style={styles.rank}>
+          {rank}
+        </AppText>
+      )}
+      <View style={styles.text}>
+        <View style={styles.nameRow}>
+          <AppText variant="label" secondary={!freshReading} style={styles.name}>
+            {city.name}
+          </AppText>
+          {isMyCity && <LevelTag label={t('common:myCity')} />}
+        </View>
+        {!hasBandColumn && bandLabel}
+        {detailLines.map((line) => (
+          <AppText key={line} variant="caption" secondary>
+            {line}
+          </AppText>
+        ))}
+      </View>
+      {hasBandColumn && bandLabel}
+      <AirBadge index={freshReading} />
+    </PressableView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  rank: { minWidth: 22 },
+  text: { flex: 1, gap: 1 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,105 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { hasLoadFailed } from '@/api/query-state';
+import { useRefresh } from '@/api/use-refresh';
+import { AppText } from '@/components/AppText';
+import { EmptyView } from '@/components/EmptyView';
+import { ErrorView } from '@/components/ErrorView';
+import { ListCardCell } from '@/components/ListCard';
+import { LoadingView, SkeletonRows } from '@/components/LoadingView';
+import { ScreenLayout, useScrollProps } from '@/components/ScreenLayout';
+import { SegmentedPicker } from '@/components/SegmentedPicker';
+import { currentAirQuery } from '@/features/air/air-queries';
+import { citiesQuery } from '@/features/cities/city-queries';
+import { FreshnessBanner } from '@/features/status/FreshnessBanner';
+import { spacing } from '@/theme/tokens';
+import { useNow } from '@/time/use-now';
+
+import { rankCities, RANKING_ORDERS, type RankingOrder, type RankingSection } from './city-ranking';
+import { areAllReadingsStale, listMonitoredCities } from './monitored-cities';
+import { RankingRow } from './RankingRow';
+
+const VISIBLE_ROW_COUNT = 12;
+
+function SectionHeader({ status }: { status: RankingSection['key'] }): ReactElement | null {
+  const { t } = useTranslation();
+  if (status === 'fresh') return null;
+  return (
+    <AppText variant="overline" secondary role="heading" style={styles.sectionHeader}>
+      {t(status === 'stale' ? 'outOfDate' : 'noCurrentReading')}
+    </AppText>
+  );
+}
+
+export function RankingScreen(): ReactElement {
+  const { t } = useTranslation(['ranking', 'common']);
+  const [order, setOrder] = useState<RankingOrder>('bestFirst');
+  const now = useNow();
+  const cities = useQuery(citiesQuery);
+  const air = useQuery(currentAirQuery);
+  const refresh = useRefresh(['air', 'cities', 'status']);
+  const scrollProps = useScrollProps({ refresh });
+  const readings = air.data ?? [];
+  const monitoredCities = listMonitoredCities(cities.data ?? [], readings, now);
+
+  function renderPlaceholder(): ReactElement {
+    if (hasLoadFailed(cities, air)) return <ErrorView refresh={refresh} />;
+    if (!cities.data || !air.data) {
+      return (
+        <LoadingView>
+          <SkeletonRows rowCount={VISIBLE_ROW_COUNT} />
+        </LoadingView>
+      );
+    }
+    return (
+      <EmptyView
+        icon="podium-outline"
+        title={t('common:noCurrentReading')}
+        message={t('empty')}
+        action={{
+          label: t('common:action.refresh'),
+          onPress: refresh.start,
+          busy: refresh.isRefreshing,
+        }}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout title={t('title')} subtitle={t('subtitle')} scrollable={false}>
+      <View style={styles.controls}>
+        <FreshnessBanner feed="air" query={air} isStale={areAllReadingsStale(readings, now)} />
+        <SegmentedPicker
+          label={t('order.label')}
+          options={RANKING_ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
+          value={order}
+          onChange={setOrder}
+        />
+      </View>
+      <SectionList
+        // A new order starts at the top of the list.
+        key={order}
+        {...scrollProps}
+        sections={readings.length > 0 ? rankCities(monitoredCities, order) : []}
+        keyExtractor={(entry) => entry.city.id}
+        initialNumToRender={VISIBLE_ROW_COUNT}
+        stickySectionHeadersEnabled={false}
+        ListEmptyComponent={renderPlaceholder()}
+        renderSectionHeader={({ section }) => <SectionHeader status={section.key} />}
+        renderItem={({ item, index, section }) => (
+          <ListCardCell index={index} rowCount={section.data.length}>
+            <RankingRow entry={item} now={now} />
+          </ListCardCell>
+        )}
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  sectionHeader: { paddingTop: spacing.gutter, paddingBottom: spacing.sm },
+});
