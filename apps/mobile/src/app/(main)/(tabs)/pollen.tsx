@@ -1,1 +1,1 @@
-export { PollenScreen as default } from '@/features/pollen/PollenScreen';
+export { PollenScreen as default } from '@/features/pollen/today/PollenScreen';

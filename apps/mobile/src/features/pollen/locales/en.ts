@@ -1,1 +1,98 @@
-export const en = {};
+export const en = {
+  subtitle: '{{region}} · measured in {{station}}',
+  scope: {
+    followed: 'Your allergens today',
+    strongest: 'Strongest today',
+    all: 'Pollen today',
+    forecast: '{{scope}} · forecast',
+  },
+  advice: {
+    high: 'Keep windows shut and shower after being out.',
+    moderate: 'Most allergic people react. Wear sunglasses and dry laundry indoors.',
+    low: 'Usually only very sensitive people react at this level.',
+    none: 'The station found none of this pollen in the air today.',
+    noneForecast: 'None is expected, but today hasn’t been measured yet.',
+  },
+  summary: {
+    stale: {
+      title: 'No recent measurement',
+      message: 'Today’s levels may be higher than the last ones published.',
+    },
+    noData: {
+      title: 'No pollen data today',
+      message: 'The station hasn’t published today’s levels. There may still be pollen in the air.',
+    },
+    notReported: {
+      title: 'Not reported',
+      message: 'Today’s report doesn’t list your allergens. They may still be in the air.',
+    },
+    partlyReported: {
+      title: 'Partly reported',
+      message: 'In season but missing from today’s report: {{names}}. Keep your usual precautions.',
+    },
+    offSeason: {
+      title: 'Out of season',
+      message: 'The season usually starts in {{month}}. Warm weather can bring it forward.',
+    },
+  },
+  shortcut: { allergens: 'Allergens', map: 'Map' },
+  invitation: { title: 'Choose your allergens', message: 'See them first, with advice for you.' },
+  following: 'Following',
+  otherPlants: 'Other plants',
+  allPlants: 'Plants',
+  source: { measured: 'measured', forecast: 'forecast', missing: 'no data' },
+  notReported: 'Not reported',
+  usualSeason: 'Season {{months}}',
+  rareInRegion: 'Rarely reported here',
+  lastMeasured: 'Last measured on {{date}}.',
+  credit: 'Source: NZJZ “Dr. Andrija Štampar” and the county public health institutes.',
+  unknownCity: { title: 'Pick your city to see its pollen', action: 'Pick a city' },
+  picker: {
+    title: 'Your allergens',
+    noneFollowed: 'None followed yet',
+    followedCount_one: 'Following {{count}} allergen',
+    followedCount_other: 'Following {{count}} allergens',
+    introduction: 'The plants you follow come first, and pollen alerts cover only them.',
+    search: 'Search plants',
+    group: { tree: 'Trees', grass: 'Grass', weed: 'Weeds' },
+    noMatch: {
+      title: 'No plant by that name',
+      message: 'Try its Latin name. Only plants that Croatian stations report are listed.',
+    },
+  },
+  calendar: {
+    title: 'Pollen calendar',
+    subtitle: 'When each plant is usually in the air',
+    climateLabel: 'Climate',
+    climate: { continental: 'Inland', coastal: 'Coast' },
+    phase: { season: 'Season', peak: 'Peak' },
+    monthLabels: 'J F M A M J J A S O N D',
+    currentMonth: 'Current month: {{month}}',
+    section: {
+      followed: 'Following',
+      current: 'In season now',
+      upcoming: 'Coming up',
+      rare: 'Rarely reported here',
+    },
+    seasonWithPeak: '{{months}} · peak {{peakMonths}}',
+    footnote:
+      'Based on measurements from 2023 to 2026; this is not an official calendar. Weather moves each season from year to year.',
+  },
+  week: {
+    title: 'This week',
+    subtitle: 'Highest pollen levels since Monday, {{date}}',
+    regionLabel: 'Region',
+    allRegions: 'All regions',
+    dayCount_one: '{{count}} day at this level',
+    dayCount_other: '{{count}} days at this level',
+    regionCount_one: '{{count}} region',
+    regionCount_other: '{{count}} regions',
+    outdatedRegions: 'No recent measurement: {{names}}.',
+    empty: {
+      title: 'Nothing reported this week',
+      message: 'No levels have been published since Monday. There may still be pollen in the air.',
+    },
+    footnote:
+      'At the same level, the plant that reached it on more days and in more regions comes first. Outlined bars are forecasts.',
+  },
+};

@@ -1,1 +1,102 @@
-export const hr = {};
+export const hr = {
+  subtitle: '{{region}} · postaja {{station}}',
+  scope: {
+    followed: 'Vaši alergeni danas',
+    strongest: 'Najjače danas',
+    all: 'Pelud danas',
+    forecast: '{{scope}} · prognoza',
+  },
+  advice: {
+    high: 'Držite prozore zatvorenima i istuširajte se nakon boravka vani.',
+    moderate: 'Većina alergičnih osoba ima tegobe. Nosite sunčane naočale, a rublje sušite unutra.',
+    low: 'Pri ovoj razini tegobe obično imaju samo vrlo osjetljive osobe.',
+    none: 'Postaja danas nije zabilježila ovu pelud u zraku.',
+    noneForecast: 'Pelud se ne očekuje, ali današnjeg mjerenja još nema.',
+  },
+  summary: {
+    stale: {
+      title: 'Nema novijeg mjerenja',
+      message: 'Današnje razine mogu biti više od posljednjih objavljenih.',
+    },
+    noData: {
+      title: 'Danas nema podataka o peludi',
+      message: 'Postaja nije objavila današnje razine. Peludi ipak može biti u zraku.',
+    },
+    notReported: {
+      title: 'Nije objavljeno',
+      message: 'Vaših alergena nema u današnjem izvješću. Ipak ih može biti u zraku.',
+    },
+    partlyReported: {
+      title: 'Nepotpuni podaci',
+      message: 'U sezoni, ali bez današnjih podataka: {{names}}. Zadržite uobičajene mjere opreza.',
+    },
+    offSeason: {
+      title: 'Izvan sezone',
+      message: 'Prvi mjesec sezone obično je {{month}}. Za topla vremena može početi i ranije.',
+    },
+  },
+  shortcut: { allergens: 'Alergeni', map: 'Karta' },
+  invitation: { title: 'Odaberite svoje alergene', message: 'Bit će na vrhu, uz savjet za vas.' },
+  following: 'Pratite',
+  otherPlants: 'Ostale biljke',
+  allPlants: 'Biljke',
+  source: { measured: 'mjerenje', forecast: 'prognoza', missing: 'bez objave' },
+  notReported: 'Nije objavljeno',
+  usualSeason: 'Sezona: {{months}}',
+  rareInRegion: 'Ovdje se rijetko bilježi',
+  lastMeasured: 'Posljednje mjerenje: {{date}}.',
+  credit: 'Izvor: NZJZ „Dr. Andrija Štampar” i županijski zavodi za javno zdravstvo.',
+  unknownCity: { title: 'Odaberite grad za prikaz peludi', action: 'Odaberi grad' },
+  picker: {
+    title: 'Vaši alergeni',
+    noneFollowed: 'Još ne pratite nijedan',
+    followedCount_one: 'Pratite {{count}} alergen',
+    followedCount_few: 'Pratite {{count}} alergena',
+    followedCount_other: 'Pratite {{count}} alergena',
+    introduction: 'Biljke koje pratite prikazuju se prve i samo za njih stižu upozorenja o peludi.',
+    search: 'Pretraži biljke',
+    group: { tree: 'Drveće', grass: 'Trave', weed: 'Korovi' },
+    noMatch: {
+      title: 'Nema biljke s tim imenom',
+      message:
+        'Pokušajte s latinskim nazivom. Na popisu su samo biljke koje prate hrvatske postaje.',
+    },
+  },
+  calendar: {
+    title: 'Peludni kalendar',
+    subtitle: 'Kad je koja pelud obično u zraku',
+    climateLabel: 'Podneblje',
+    climate: { continental: 'Unutrašnjost', coastal: 'Obala' },
+    phase: { season: 'Sezona', peak: 'Vrhunac' },
+    monthLabels: '1 2 3 4 5 6 7 8 9 10 11 12',
+    currentMonth: 'Tekući mjesec: {{month}}',
+    section: {
+      followed: 'Pratite',
+      current: 'Sada u sezoni',
+      upcoming: 'Slijedi',
+      rare: 'Ovdje se rijetko bilježe',
+    },
+    seasonWithPeak: '{{months}} · vrhunac {{peakMonths}}',
+    footnote:
+      'Prema mjerenjima od 2023. do 2026.; ovo nije službeni kalendar. Sezone se iz godine u godinu pomiču ovisno o vremenu.',
+  },
+  week: {
+    title: 'Ovaj tjedan',
+    subtitle: 'Najviše razine peludi od ponedjeljka, {{date}}',
+    regionLabel: 'Regija',
+    allRegions: 'Sve regije',
+    dayCount_one: '{{count}} dan na ovoj razini',
+    dayCount_few: '{{count}} dana na ovoj razini',
+    dayCount_other: '{{count}} dana na ovoj razini',
+    regionCount_one: '{{count}} regija',
+    regionCount_few: '{{count}} regije',
+    regionCount_other: '{{count}} regija',
+    outdatedRegions: 'Bez novijeg mjerenja: {{names}}.',
+    empty: {
+      title: 'Ovaj tjedan nema podataka',
+      message: 'Od ponedjeljka nije objavljena nijedna razina. Peludi ipak može biti u zraku.',
+    },
+    footnote:
+      'Pri istoj razini prva je biljka koja ju je dosegnula više dana i u više regija. Obrubljeni stupci su prognoza.',
+  },
+};

@@ -1,0 +1,1 @@
+export { AllergenPickerScreen as default } from '@/features/pollen/allergens/AllergenPickerScreen';

@@ -1,0 +1,1 @@
+export { PollenCalendarScreen as default } from '@/features/pollen/calendar/PollenCalendarScreen';

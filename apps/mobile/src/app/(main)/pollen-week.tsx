@@ -1,0 +1,1 @@
+export { PollenWeekScreen as default } from '@/features/pollen/week/PollenWeekScreen';

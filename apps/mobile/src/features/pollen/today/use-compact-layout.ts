@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+/** The width, at font scale 1, that holds the longest allergen name beside three level columns. */
+const MIN_REGULAR_WIDTH = 370;
+
+export function useCompactLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}

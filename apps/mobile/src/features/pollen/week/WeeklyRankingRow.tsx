@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { LevelTag } from '@/components/LevelTag';
+import { usePreferences } from '@/store/preferences';
+import { usePalette } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+import { getPollenLevelName } from '../pollen-level';
+import { WeekChart } from './WeekChart';
+import type { WeeklyRankingEntry } from './weekly-ranking';
+
+interface WeeklyRankingRowProps {
+  rank: number;
+  entry: WeeklyRankingEntry;
+  showsRegionCount: boolean;
+}
+
+export function WeeklyRankingRow({
+  rank,
+  entry,
+  showsRegionCount,
+}: WeeklyRankingRowProps): ReactElement {
+  const { t } = useTranslation(['pollen', 'common']);
+  const palette = usePalette();
+  const isFollowed = usePreferences(({ followedAllergenIds }) =>
+    followedAllergenIds.includes(entry.allergen.id),
+  );
+  const levelName = getPollenLevelName(entry.level);
+  const details = [
+    t('week.dayCount', { count: entry.dayCount }),
+    showsRegionCount && t('week.regionCount', { count: entry.regionCount }),
+    !entry.measured && t('source.forecast'),
+  ].filter(Boolean);
+
+  return (
+    <View accessible testID="weekly-ranking-row" style={styles.row}>
+      <AppText secondary tabular style={styles.rank}>
+        {rank}
+      </AppText>
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <View style={styles.name}>
+            <AppText variant="label">{entry.allergen.name}</AppText>
+            {isFollowed && (
+              <AppText variant="caption" weight="semibold" color={palette.primary}>
+                {t('following')}
+              </AppText>
+            )}
+          </View>
+          <LevelTag label={t(`common:pollenLevel.${levelName}`)} tone={palette.pollen[levelName]} />
+        </View>
+        <AppText variant="small" secondary style={styles.details}>
+          {details.join(' · ')}
+        </AppText>
+        <WeekChart days={entry.days} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+  rank: { minWidth: 18, marginTop: 2 },
+  content: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  name: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  details: { marginBottom: spacing.sm },
+});
