@@ -1,3 +1,3 @@
-export function createFakeLocationProvider() {
-  return {};
+export function createFakeLocationProvider(result = { status: 'denied' }) {
+  return { requestPosition: jest.fn(async () => result) };
 }

@@ -1,0 +1,1 @@
+export { CitySwitcherScreen as default } from '@/features/cities/CitySwitcherScreen';

@@ -1,0 +1,1 @@
+export { AllergenStepScreen as default } from '@/features/onboarding/AllergenStepScreen';

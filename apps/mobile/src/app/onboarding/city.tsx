@@ -1,0 +1,1 @@
+export { CityStepScreen as default } from '@/features/onboarding/CityStepScreen';

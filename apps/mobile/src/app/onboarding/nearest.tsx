@@ -1,0 +1,1 @@
+export { NearestCityScreen as default } from '@/features/onboarding/NearestCityScreen';
