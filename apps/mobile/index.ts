@@ -10,14 +10,17 @@ import type { Services } from '@/adapters/services';
 import { NativeTimePicker } from '@/adapters/time-picker/NativeTimePicker';
 import { createNativeWidgetPublisher } from '@/adapters/widgets/native-widget-publisher';
 import { resolveApiUrl } from '@/api/api-url';
+import { refreshWidgets } from '@/features/widgets/background-refresh';
 import { LahorApp } from '@/startup/LahorApp';
 
+const apiUrl = resolveApiUrl();
+
 const services: Services = {
-  apiUrl: resolveApiUrl(),
+  apiUrl,
   files: createExpoFileGateway(),
   location: createExpoLocationProvider(),
   pushGateway: createExpoPushGateway(),
-  widgets: createNativeWidgetPublisher(),
+  widgets: createNativeWidgetPublisher((publish) => refreshWidgets(apiUrl, publish)),
   MapView: NativeMapView,
   TimePicker: NativeTimePicker,
   setNativeAppearance,

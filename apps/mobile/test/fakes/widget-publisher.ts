@@ -1,3 +1,3 @@
 export function createFakeWidgetPublisher() {
-  return {};
+  return { publish: jest.fn(async () => undefined), requestPin: jest.fn(async () => true) };
 }

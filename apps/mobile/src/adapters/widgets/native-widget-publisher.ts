@@ -1,5 +1,0 @@
-import type { WidgetPublisher } from './widget-publisher';
-
-export function createNativeWidgetPublisher(): WidgetPublisher {
-  return {};
-}

@@ -1,0 +1,94 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import type { AirReading, Band } from '@/api/generated';
+import { zBand, zPollutantCode } from '@/api/generated/zod.gen';
+import { isReadingStale } from '@/features/air/air-freshness';
+import { POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
+import { formatters } from '@/i18n/formatter';
+import { i18n, type Language } from '@/i18n/i18n';
+import { formatZagrebTime, getZagrebDate } from '@/time/zagreb-time';
+
+import type { WidgetData } from './widget-data';
+
+/** Twice the stale limit, because a healthy reading can be 3 hours old when the widget redraws. */
+export const MAX_COLORED_AGE_HOURS = 6;
+
+export interface AirWidgetPollutant {
+  symbol: string;
+  valueText: string;
+  band?: Band;
+  /** The number of `band` from 1 to 6, or 0 without a value. */
+  level: number;
+}
+
+export interface AirWidgetReading {
+  eaqi: number;
+  band: Band;
+  isColored: boolean;
+  pollutants: AirWidgetPollutant[];
+}
+
+export interface AirWidgetContent {
+  title: string;
+  /** Set when `title` is another city than the user's. */
+  subtitle?: string;
+  reading?: AirWidgetReading;
+  /** The band's name, or the reason why there is no reading. */
+  status: string;
+  warnings: string[];
+  footer: string;
+}
+
+function listPollutants(reading: AirReading, language: Language): AirWidgetPollutant[] {
+  return zPollutantCode.options.map((code) => {
+    const symbol = POLLUTANT_SYMBOLS[code];
+    const pollutant = reading.pollutants[code];
+    if (!pollutant) return { symbol, valueText: '—', level: 0 };
+    return {
+      symbol,
+      valueText: formatters[language].formatNumber(pollutant.value),
+      band: pollutant.band,
+      level: zBand.options.indexOf(pollutant.band) + 1,
+    };
+  });
+}
+
+/** Decides what the air widget shows at `now`, on both platforms. */
+export function getAirWidgetContent(data: WidgetData, now: number): AirWidgetContent {
+  const { city, cities, readings, language } = data;
+  const t = i18n.getFixedT(language, ['widgets', 'common']);
+  const { formatDate } = formatters[language];
+  const emptyContent = { warnings: [], footer: formatDate(getZagrebDate(now), 'short') };
+  if (!city) return { ...emptyContent, title: t('air.title'), status: t('chooseCity') };
+
+  const airCity = cities?.find(({ id }) => id === city.airCityId);
+  if (!airCity) return { ...emptyContent, title: city.name, status: t('air.noStation') };
+
+  const heading = {
+    title: airCity.name,
+    subtitle: airCity.id === city.id ? undefined : t('air.nearestStation'),
+  };
+  const reading = readings?.find(({ cityId }) => cityId === airCity.id);
+  if (!reading) return { ...emptyContent, ...heading, status: t('common:noCurrentReading') };
+
+  const warnings: string[] = [];
+  if (reading.partial) warnings.push(t('common:particlesNotMeasured'));
+  if (isReadingStale(reading, now)) warnings.push(t('common:outOfDate'));
+
+  return {
+    ...heading,
+    reading: {
+      eaqi: reading.eaqi,
+      band: reading.band,
+      isColored: differenceInMinutes(now, Date.parse(reading.time)) <= MAX_COLORED_AGE_HOURS * 60,
+      pollutants: listPollutants(reading, language),
+    },
+    status: t(`common:band.${reading.band}`),
+    warnings,
+    // An absolute date stays true however late the system redraws the widget.
+    footer: t('air.measured', {
+      date: formatDate(getZagrebDate(reading.time), 'short'),
+      time: formatZagrebTime(reading.time),
+    }),
+  };
+}

@@ -1,0 +1,106 @@
+import type { StackNode, WidgetLayout, WidgetSize } from '@/adapters/widgets/widget-layout';
+import { zBand } from '@/api/generated/zod.gen';
+import { i18n } from '@/i18n/i18n';
+import type { Palette, Tone } from '@/theme/palette';
+
+import {
+  getAirWidgetContent,
+  type AirWidgetContent,
+  type AirWidgetReading,
+} from './air-widget-content';
+import type { WidgetData } from './widget-data';
+import {
+  createColumn,
+  createEmptyMessage,
+  createLayout,
+  createMeter,
+  createRoot,
+  createRow,
+  createText,
+  SPACER,
+} from './widget-nodes';
+
+function buildBadge(eaqi: number, tone: Tone, diameter: number): StackNode {
+  const getCircle = (size: number, backgroundColor: string): Partial<StackNode> => ({
+    width: size,
+    height: size,
+    cornerRadius: size / 2,
+    centered: true,
+    backgroundColor,
+  });
+  return createRow(getCircle(diameter, tone.outline), [
+    createRow(getCircle(diameter - 2, tone.fill), [createText(String(eaqi), 'digit', tone.onFill)]),
+  ]);
+}
+
+/** The band's name moves beside the badge when further lines of text need the height. */
+function buildIndex(content: AirWidgetContent, eaqi: number, tone: Tone): StackNode {
+  const extraLineCount = content.warnings.length + (content.subtitle ? 1 : 0);
+  if (extraLineCount < 2) {
+    return createColumn({ width: 'fill', gap: 2 }, [
+      buildBadge(eaqi, tone, extraLineCount === 0 ? 46 : 40),
+      createText(content.status, 'band', tone.onTint),
+    ]);
+  }
+  return createRow({ width: 'fill', gap: 8 }, [
+    buildBadge(eaqi, tone, 38),
+    createColumn({ width: 'fill' }, [createText(content.status, 'title', tone.onTint, 2)]),
+  ]);
+}
+
+function buildSummary(content: AirWidgetContent, tone: Tone, palette: Palette): StackNode {
+  const { title, subtitle, reading, status, warnings, footer } = content;
+  return createColumn({ width: 'fill', height: 'fill' }, [
+    createText(title, 'title', palette.text),
+    subtitle !== undefined && createText(subtitle, 'caption', tone.onTint),
+    SPACER,
+    reading
+      ? buildIndex(content, reading.eaqi, tone)
+      : createEmptyMessage('cloud-outline', status, palette),
+    SPACER,
+    ...warnings.map((warning) => createText(warning, 'label', palette.text)),
+    createText(footer, 'caption', reading ? palette.text : palette.textSecondary),
+  ]);
+}
+
+function buildPollutantTable(reading: AirWidgetReading, palette: Palette): StackNode {
+  const rows = reading.pollutants.flatMap(({ symbol, valueText, band, level }) => {
+    const tone = band && reading.isColored ? palette.air[band] : palette.neutral;
+    return [
+      SPACER,
+      createRow({ width: 'fill' }, [
+        createRow({ width: 38 }, [createText(symbol, 'label', palette.text)]),
+        createMeter(level, zBand.options.length, tone.outline),
+        createRow({ width: 36 }, [SPACER, createText(valueText, 'caption', palette.text)]),
+      ]),
+    ];
+  });
+  const card = { paddingHorizontal: 10, paddingVertical: 8, cornerRadius: 12 };
+  return createColumn({ ...card, width: 'fill', height: 'fill', backgroundColor: palette.card }, [
+    createRow({ width: 'fill' }, [SPACER, createText('µg/m³', 'caption', palette.textSecondary)]),
+    ...rows,
+  ]);
+}
+
+function buildRoot(content: AirWidgetContent, size: WidgetSize, palette: Palette): StackNode {
+  const { reading } = content;
+  const tone = reading?.isColored ? palette.air[reading.band] : palette.neutral;
+  return createRoot(reading ? tone.tint : palette.card, [
+    createRow({ width: 'fill', height: 'fill' }, [
+      buildSummary(content, tone, palette),
+      size === 'medium' && reading && buildPollutantTable(reading, palette),
+    ]),
+  ]);
+}
+
+export function buildAirWidgetLayout(data: WidgetData, now: number): WidgetLayout {
+  const content = getAirWidgetContent(data, now);
+  const { title, subtitle, reading, status, warnings, footer } = content;
+  const t = i18n.getFixedT(data.language, 'widgets');
+  const indexPhrase = reading && t('air.index', { eaqi: reading.eaqi });
+  return createLayout(
+    '/',
+    [title, subtitle, indexPhrase, status, ...warnings, footer],
+    (size, palette) => buildRoot(content, size, palette),
+  );
+}
