@@ -41,6 +41,6 @@ export function listPeriodDates({ startDate, endDate }: Period): string[] {
   return listDatesEndingAt(endDate, dayCount);
 }
 
-export function isInPeriod(date: string, { startDate, endDate }: Period): boolean {
-  return date >= startDate && date <= endDate;
+export function listPeriodMonths(period: Period): string[] {
+  return listMonths(listPeriodDates(period));
 }

@@ -14,13 +14,16 @@ import {
 
 interface DiaryState {
   /** The months that have a row, ascending. */
-  storedMonths: string[] | 'loading' | 'failed';
+  storedMonths: string[];
+  /** True when the storage keys could not be listed, so `storedMonths` is unknown. */
+  hasListingFailed: boolean;
   /** The months that a screen has requested. Writes never start from this cache. */
   rowsByMonth: Record<string, MonthRow>;
 }
 
 export const useDiaryStore = create<DiaryState>(() => ({
-  storedMonths: 'loading',
+  storedMonths: [],
+  hasListingFailed: false,
   rowsByMonth: {},
 }));
 
@@ -29,11 +32,12 @@ const runExclusively = pLimit(1);
 
 async function cacheMonths(months: readonly string[]): Promise<void> {
   const [storedMonths, rows] = await Promise.all([
-    listStoredMonths().catch(() => 'failed' as const),
+    listStoredMonths().catch(() => undefined),
     Promise.all(months.map(readMonthRow)),
   ]);
   useDiaryStore.setState(({ rowsByMonth }) => ({
-    storedMonths,
+    storedMonths: storedMonths ?? [],
+    hasListingFailed: storedMonths === undefined,
     rowsByMonth: { ...rowsByMonth, ...Object.fromEntries(rows.map((row) => [row.month, row])) },
   }));
 }
@@ -84,6 +88,7 @@ export function updateMonths(
 export function repairMonth(month: string): Promise<void> {
   return runExclusively(async () => {
     const row = await readMonthRow(month);
+    if (row.status === 'failed') throw new Error(`Failed to read the diary row of month ${month}.`);
     if (row.status === 'corrupt') {
       await quarantineText(row);
       await writeMonthRows([row]);

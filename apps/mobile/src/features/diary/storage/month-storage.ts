@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { getMonth } from '../diary-dates';
+import { getMonth, type Period } from '../diary-dates';
 import { diaryEntrySchema, type DiaryEntry } from '../diary-entry';
 
 const DIARY_KEY_PREFIX = 'diary/';
@@ -93,6 +93,12 @@ export async function removeAllRows(): Promise<void> {
 
 export function listRowEntries(rows: readonly MonthRow[]): DiaryEntry[] {
   return rows.flatMap((row) => row.entries);
+}
+
+export function listPeriodEntries(rows: readonly MonthRow[], period: Period): DiaryEntry[] {
+  return listRowEntries(rows).filter(
+    ({ date }) => date >= period.startDate && date <= period.endDate,
+  );
 }
 
 export function listUnreadableMonths(rows: readonly MonthRow[]): string[] {

@@ -1,0 +1,1 @@
+export { PatternsScreen as default } from '@/features/diary/patterns/PatternsScreen';

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ChoiceChip } from '@/components/ChoiceChip';
+import { Section } from '@/components/Section';
+import { usePreferences } from '@/store/preferences';
+import { usePalette } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+import type { Period } from '../diary-dates';
+import type { DiaryEntry } from '../diary-entry';
+import { getAllergenName } from '../diary-text';
+import { useTextContext } from '../use-text-context';
+import { listLegendItems } from './chart-legend';
+import { findMainAllergenId, listRelevantAllergenIds } from './diary-statistics';
+import { ScoreChart } from './ScoreChart';
+
+interface ChartSectionProps {
+  period: Period;
+  entries: readonly DiaryEntry[];
+}
+
+/** The chart with its choice of allergen, which starts at the strongest followed one. */
+export function ChartSection({ period, entries }: ChartSectionProps): ReactElement {
+  const context = useTextContext();
+  const { t } = context;
+  const palette = usePalette();
+  const followedIds = usePreferences((preferences) => preferences.followedAllergenIds);
+  const allergenIds = listRelevantAllergenIds(entries, followedIds);
+  const [selectedId, setSelectedId] = useState(() => findMainAllergenId(entries, followedIds));
+  const chartedId = allergenIds.find((id) => id === selectedId);
+
+  return (
+    <Section title={t('patterns.chart')}>
+      {allergenIds.length > 0 && (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={t('patterns.allergen')}
+          showsHorizontalScrollIndicator={false}
+          style={styles.chipScroller}
+          contentContainerStyle={styles.chips}
+        >
+          {[undefined, ...allergenIds].map((id) => (
+            <ChoiceChip
+              key={id ?? ''}
+              role="radio"
+              label={id ? getAllergenName(id, context) : t('patterns.strongestPollen')}
+              selected={id === chartedId}
+              onPress={() => setSelectedId(id)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <Card>
+        <ScoreChart period={period} entries={entries} allergenId={chartedId} />
+        <View aria-hidden style={styles.legend}>
+          {listLegendItems(palette, context).map(({ label, color, shape }) => (
+            <View key={label} style={styles.legendItem}>
+              <View style={[styles[shape], { backgroundColor: color }]} />
+              <AppText variant="caption" secondary>
+                {label}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chipScroller: { marginHorizontal: -spacing.gutter },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  bar: { width: 7, height: 12, borderRadius: 2 },
+});
