@@ -21,7 +21,7 @@ export const en = {
   locationFailure: {
     denied: {
       title: 'Location isn’t allowed',
-      message: 'Lahor works without it. Pick your city from the list.',
+      message: 'Lahor works without it. Pick your city below.',
     },
     timeout: {
       title: 'Finding you took too long',

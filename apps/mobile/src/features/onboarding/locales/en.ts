@@ -2,7 +2,7 @@ export const en = {
   welcome: {
     title: 'Know the air\nbefore you step out',
     message: 'Official air quality and pollen for all of Croatia. No account needed.',
-    privacy: 'Your location finds the nearest city on this phone. It is never stored or sent.',
+    privacy: 'Your location finds the nearest city on this phone.\nIt is never stored or sent.',
     offline: 'Lahor needs the internet to get started. It will continue as soon as you connect.',
   },
   step: 'Step {{number}} of 2',

@@ -6,7 +6,7 @@ import type { AllergenSeason } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { useFormatter } from '@/i18n/formatter';
 import { usePalette } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
+import { cornerRadius, spacing } from '@/theme/tokens';
 
 import { formatMonthRanges, listMonthRanges, MONTHS } from '../season-months';
 import { SEASON_PHASES, SeasonBar } from './SeasonBar';
@@ -28,6 +28,11 @@ export function SeasonRow({ name, season, currentMonth }: SeasonRowProps): React
   const months = formatMonthRanges(season.seasonMonths, formatMonth);
   const peakMonths = formatMonthRanges(season.peakMonths, formatMonth);
   const seasonText = peakMonths ? t('calendar.seasonWithPeak', { months, peakMonths }) : months;
+  const currentMonthStyle = {
+    backgroundColor: palette.tonal,
+    borderColor: palette.neutral.fill,
+    borderWidth: 1,
+  };
 
   return (
     <View accessible testID="season-row" style={styles.row}>
@@ -39,16 +44,11 @@ export function SeasonRow({ name, season, currentMonth }: SeasonRowProps): React
       </View>
       <View aria-hidden style={styles.track}>
         {MONTHS.map((month) => (
-          <View
-            key={month}
-            style={[
-              styles.month,
-              {
-                backgroundColor: palette.neutral.tint,
-                borderColor: month === currentMonth ? palette.primary : palette.neutral.tint,
-              },
-            ]}
-          />
+          <View key={month} style={[styles.month, month === currentMonth && currentMonthStyle]}>
+            {!season.seasonMonths.includes(month) && (
+              <View style={[styles.dot, { backgroundColor: palette.neutral.fill }]} />
+            )}
+          </View>
         ))}
         {SEASON_PHASES.flatMap((phase) =>
           listMonthRanges(season[`${phase}Months`]).map(({ start, end }) => (
@@ -80,6 +80,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   track: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1, height: 20, marginHorizontal: 1, borderRadius: 4, borderWidth: 1 },
+  month: {
+    width: getYearPercentage(1),
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: cornerRadius.pill,
+  },
+  dot: { width: 4, height: 4, borderRadius: 2 },
   bar: { position: 'absolute', marginHorizontal: spacing.xs },
 });

@@ -1,5 +1,5 @@
 export const en = {
-  subtitle: '{{region}} · measured in {{station}}',
+  subtitle: '{{region}} · {{station}} station',
   scope: {
     followed: 'Your allergens today',
     strongest: 'Strongest today',
@@ -83,8 +83,8 @@ export const en = {
     subtitle: 'Highest pollen levels since Monday, {{date}}',
     regionLabel: 'Region',
     allRegions: 'All regions',
-    dayCount_one: '{{count}} day at this level',
-    dayCount_other: '{{count}} days at this level',
+    dayCount_one: '{{count}} day',
+    dayCount_other: '{{count}} days',
     regionCount_one: '{{count}} region',
     regionCount_other: '{{count}} regions',
     outdatedRegions: 'No recent measurement: {{names}}.',
@@ -93,6 +93,6 @@ export const en = {
       message: 'No levels have been published since Monday. There may still be pollen in the air.',
     },
     footnote:
-      'At the same level, the plant that reached it on more days and in more regions comes first. Outlined bars are forecasts.',
+      'The counts show how often each plant reached its highest level, which decides ties. Outlined bars are forecasts.',
   },
 };

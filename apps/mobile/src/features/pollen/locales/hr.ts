@@ -85,9 +85,9 @@ export const hr = {
     subtitle: 'Najviše razine peludi od ponedjeljka, {{date}}',
     regionLabel: 'Regija',
     allRegions: 'Sve regije',
-    dayCount_one: '{{count}} dan na ovoj razini',
-    dayCount_few: '{{count}} dana na ovoj razini',
-    dayCount_other: '{{count}} dana na ovoj razini',
+    dayCount_one: '{{count}} dan',
+    dayCount_few: '{{count}} dana',
+    dayCount_other: '{{count}} dana',
     regionCount_one: '{{count}} regija',
     regionCount_few: '{{count}} regije',
     regionCount_other: '{{count}} regija',
@@ -97,6 +97,6 @@ export const hr = {
       message: 'Od ponedjeljka nije objavljena nijedna razina. Peludi ipak može biti u zraku.',
     },
     footnote:
-      'Pri istoj razini prva je biljka koja ju je dosegnula više dana i u više regija. Obrubljeni stupci su prognoza.',
+      'Brojevi pokazuju koliko je često biljka dosegnula svoju najvišu razinu, što odlučuje pri izjednačenju. Obrubljeni stupci označuju prognozu.',
   },
 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { PollenLevel } from '@/api/generated';
 import { AppText } from '@/components/AppText';
@@ -32,12 +33,14 @@ export function PollenLevelCell({ level, column, isStale }: PollenLevelCellProps
   const differsFromColumn = !level.measured && column.source === 'measured';
   return (
     <>
-      <LevelMeter
-        level={level.level}
-        maxLevel={MAX_POLLEN_LEVEL}
-        tone={isStale ? staleTone : palette.pollen[levelName]}
-        outlined={!level.measured}
-      />
+      <View style={styles.meter}>
+        <LevelMeter
+          level={level.level}
+          maxLevel={MAX_POLLEN_LEVEL}
+          tone={isStale ? staleTone : palette.pollen[levelName]}
+          outlined={!level.measured}
+        />
+      </View>
       <AppText
         variant="caption"
         weight={level.measured ? 'medium' : 'regular'}
@@ -50,3 +53,7 @@ export function PollenLevelCell({ level, column, isStale }: PollenLevelCellProps
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  meter: { width: '86%', maxWidth: 72 },
+});

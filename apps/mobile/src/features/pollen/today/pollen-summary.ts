@@ -1,4 +1,5 @@
 import type { Allergen, Climate, PollenLevel } from '@/api/generated';
+import { shiftDate } from '@/time/calendar-date';
 import { getZagrebDate } from '@/time/zagreb-time';
 
 import { isPollenStale } from '../pollen-freshness';
@@ -7,6 +8,8 @@ import { findNextMonth, getMonthOfDate } from '../season-months';
 
 /** From this level on, a warning is shown even if the data is stale or incomplete. */
 const MIN_WARNING_LEVEL = 2;
+/** Pollen reported this recently, or forecast, is in season whatever the calendar says. */
+const RECENT_DAY_COUNT = 7;
 
 export interface LevelSummary {
   kind: 'level';
@@ -64,25 +67,29 @@ export function summarizePollen(input: SummaryInput): PollenSummary {
   const todayLevels = listLevelsForDate(levels, today);
   const followedAllergens = allergens.filter(({ id }) => followedAllergenIds.includes(id));
   const isFollowing = followedAllergens.length > 0;
+  const scopeAllergens = isFollowing ? followedAllergens : allergens;
 
-  const highest = summarizeHighestLevel(todayLevels, isFollowing ? followedAllergens : allergens);
+  const highest = summarizeHighestLevel(todayLevels, scopeAllergens);
   if (highest && highest.level >= MIN_WARNING_LEVEL) return highest;
   if (isPollenStale(levels, now)) return { kind: 'stale' };
   if (todayLevels.length === 0) return { kind: 'noData' };
 
+  const recentStartDate = shiftDate(today, -RECENT_DAY_COUNT);
+  const recentLevels = levels.filter(({ date, level }) => date >= recentStartDate && level > 0);
   // Some plant is in season in every month, so the general season is defined by the peaks.
-  const seasonMonths = isFollowing
-    ? followedAllergens.flatMap(({ season }) => season[climate].seasonMonths)
-    : allergens.flatMap(({ season }) => season[climate].peakMonths);
-  const startMonth = findNextMonth(seasonMonths, month);
-  const isPollenPresent = highest !== undefined && highest.level > 0;
-  if (!isPollenPresent && startMonth && startMonth !== month)
-    return { kind: 'offSeason', startMonth };
+  const getMonths = ({ season }: Allergen): number[] =>
+    isFollowing ? season[climate].seasonMonths : season[climate].peakMonths;
+  const activeAllergens = scopeAllergens.filter(
+    (allergen) => getMonths(allergen).includes(month) || hasLevel(recentLevels, allergen),
+  );
+
+  const startMonth = findNextMonth(scopeAllergens.flatMap(getMonths), month);
+  if (activeAllergens.length === 0 && startMonth) return { kind: 'offSeason', startMonth };
   if (!highest) return { kind: 'notReported' };
 
-  const unreportedAllergens = followedAllergens.filter(
-    (allergen) =>
-      allergen.season[climate].seasonMonths.includes(month) && !hasLevel(todayLevels, allergen),
+  const unreportedAllergens = activeAllergens.filter(
+    (allergen) => !hasLevel(todayLevels, allergen),
   );
-  return unreportedAllergens.length > 0 ? { kind: 'partlyReported', unreportedAllergens } : highest;
+  const isPartlyReported = isFollowing && unreportedAllergens.length > 0;
+  return isPartlyReported ? { kind: 'partlyReported', unreportedAllergens } : highest;
 }

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** The width, at font scale 1, that holds the longest allergen name beside three level columns. */
-const MIN_REGULAR_WIDTH = 370;
+const MIN_REGULAR_WIDTH = 360;
 
 export function useCompactLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();

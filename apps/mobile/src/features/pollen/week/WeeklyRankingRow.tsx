@@ -42,17 +42,17 @@ export function WeeklyRankingRow({
       </AppText>
       <View style={styles.content}>
         <View style={styles.heading}>
-          <View style={styles.name}>
-            <AppText variant="label">{entry.allergen.name}</AppText>
-            {isFollowed && (
-              <AppText variant="caption" weight="semibold" color={palette.primary}>
-                {t('following')}
-              </AppText>
-            )}
-          </View>
+          <AppText variant="label">{entry.allergen.name}</AppText>
           <LevelTag label={t(`common:pollenLevel.${levelName}`)} tone={palette.pollen[levelName]} />
         </View>
         <AppText variant="small" secondary style={styles.details}>
+          {isFollowed && (
+            <AppText
+              variant="small"
+              weight="semibold"
+              color={palette.primary}
+            >{`${t('following')} · `}</AppText>
+          )}
           {details.join(' · ')}
         </AppText>
         <WeekChart days={entry.days} />
@@ -71,13 +71,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
-  },
-  name: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
   },
   details: { marginBottom: spacing.sm },
 });
