@@ -6,7 +6,8 @@ import {
 } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 
-const waitForText = (page, text) => page.getByText(text).first().waitFor();
+const waitForText = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
 const waitForForecast = ({ page, text }) => waitForText(page, text.air.forecast.note);
 const waitForSkeleton = ({ page }) => page.getByRole('progressbar').first().waitFor();
 const waitForLoadError = ({ page, text }) => waitForText(page, text.common.loadError.server.title);

@@ -104,7 +104,7 @@ export function BarChart<Point extends ChartPoint>(props: BarChartProps<Point>):
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.xs },
+  chart: { gap: spacing.sm },
   plot: {
     position: 'absolute',
     top: 0,

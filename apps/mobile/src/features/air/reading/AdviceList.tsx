@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { usePalette } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
+import { cornerRadius, spacing } from '@/theme/tokens';
 
 import { useAirText } from '../air-text';
 import type { CurrentReading } from '../city-air';
@@ -16,14 +16,21 @@ export function AdviceList(current: CurrentReading): ReactElement {
   const appearances: Record<AdviceItem['kind'], { icon: IconName; color?: string }> = {
     stale: { icon: 'time-outline', color: palette.warning.onTint },
     partial: { icon: 'alert-circle-outline', color: palette.warning.onTint },
-    spike: { icon: 'trending-up-outline', color: palette.error },
+    spike: { icon: 'trending-up-outline', color: palette.air.poor.onTint },
     everyone: { icon: 'walk-outline' },
     sensitive: { icon: 'heart-outline' },
   };
   return (
     <View style={styles.list}>
       {listAdvice(current, text).map(({ kind, title, message }) => (
-        <View key={kind} accessible style={styles.item}>
+        <View
+          key={kind}
+          accessible
+          style={[
+            styles.item,
+            kind === 'spike' && [styles.highlight, { backgroundColor: palette.air.poor.tint }],
+          ]}
+        >
           <Icon name={appearances[kind].icon} color={appearances[kind].color} />
           <View style={styles.text}>
             <AppText weight="semibold" color={appearances[kind].color}>
@@ -40,5 +47,11 @@ export function AdviceList(current: CurrentReading): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   item: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  highlight: {
+    margin: -spacing.sm,
+    marginBottom: 0,
+    padding: spacing.sm,
+    borderRadius: cornerRadius.button,
+  },
   text: { flex: 1 },
 });

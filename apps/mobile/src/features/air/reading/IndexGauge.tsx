@@ -9,14 +9,14 @@ import { usePalette } from '@/theme/theme';
 import { BANDS, getBandTone } from '../bands';
 import type { CurrentReading } from '../city-air';
 
-const SIZE = 120;
+const SIZE = 112;
 /** The arc is open at the bottom, so the gauge is lower than it is wide. */
-const HEIGHT = 108;
-const RADIUS = 52;
+const HEIGHT = 102;
+const RADIUS = 48;
 const SWEEP_DEGREES = 282;
 const GAP_DEGREES = 17;
 const STROKE_WIDTH = 7;
-const ACTIVE_STROKE_WIDTH = 15;
+const ACTIVE_STROKE_WIDTH = 14;
 const OUTLINE_WIDTH = 1;
 
 /** Returns the SVG coordinates at `degrees` clockwise from the top of the arc. */

@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
   summaryRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    justifyContent: 'space-evenly',
+    gap: spacing.md,
     marginVertical: spacing.xs,
   },
   summaryColumn: { alignItems: 'center', gap: spacing.sm },
