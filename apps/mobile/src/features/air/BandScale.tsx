@@ -6,10 +6,10 @@ import type { Band } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { usePalette } from '@/theme/theme';
 import { cornerRadius, spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { AirBadge } from './AirBadge';
 import { BANDS, getEaqi } from './bands';
-import { useIsCompact } from './use-is-compact';
 
 interface BandScaleProps {
   describeBand: (band: Band) => string;

@@ -9,13 +9,13 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { createAirForecastQuery } from './air-queries';
 import { useAirText } from './air-text';
 import { AirBadge } from './AirBadge';
 import { listUpcomingDays } from './forecast-days';
 import { QueryFallback } from './QueryFallback';
-import { useIsCompact } from './use-is-compact';
 
 const MAX_CARDS_PER_ROW = 3;
 

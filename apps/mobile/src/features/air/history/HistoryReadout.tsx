@@ -6,9 +6,9 @@ import type { ChartPoint } from '@/components/chart/chart-point';
 import { LevelTag } from '@/components/LevelTag';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { getBandTone } from '../bands';
-import { useIsCompact } from '../use-is-compact';
 import { ValueWithUnit } from '../ValueWithUnit';
 import type { HistoryPoint } from './history-point';
 

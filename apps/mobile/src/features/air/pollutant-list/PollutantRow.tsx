@@ -7,6 +7,7 @@ import { LevelMeter } from '@/components/LevelMeter';
 import { PressableView } from '@/components/PressableView';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { joinPhrases, useAirText } from '../air-text';
 import { BANDS, getBandTone, getEaqi } from '../bands';
@@ -16,7 +17,6 @@ import {
   POLLUTANT_MESSAGE_KEYS,
   POLLUTANT_SYMBOLS,
 } from '../pollutants';
-import { useIsCompact } from '../use-is-compact';
 import { ValueWithUnit } from '../ValueWithUnit';
 
 interface PollutantRowProps {

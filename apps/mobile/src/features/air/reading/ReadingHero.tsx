@@ -5,12 +5,12 @@ import { AppText } from '@/components/AppText';
 import { HeroCard } from '@/components/HeroCard';
 import { usePalette } from '@/theme/theme';
 import { cornerRadius, spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { useAirText } from '../air-text';
 import { getBandTone } from '../bands';
 import type { CurrentReading } from '../city-air';
 import { POLLUTANT_MESSAGE_KEYS } from '../pollutants';
-import { useIsCompact } from '../use-is-compact';
 import { AdviceList } from './AdviceList';
 import { IndexGauge } from './IndexGauge';
 
