@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, asc, gte, inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../db/database.js';
 import { DAY_MS } from '../time/zagreb-time.js';
 import type { AirReading } from './schemas.js';
