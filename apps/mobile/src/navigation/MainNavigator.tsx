@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 
 import { BackgroundSync } from '@/startup/BackgroundSync';
 
+// On iOS 26 a swipe anywhere navigates back by default, which competes with charts and maps.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function MainNavigator(): ReactElement {
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <BackgroundSync />
     </>
   );
