@@ -4,7 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.{test,bench}.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 const devCodeImports = {
   regex: '^(@test/|[./]+/(dev|test|bench)/)',
