@@ -4,7 +4,7 @@ import { openApp } from '../support/app';
 import { API_URL } from '../support/environment';
 
 /** Tests share one server, and no other test reads this city. */
-const CITY_ID = 'koprivnica';
+const CITY_ID = 'bjelovar';
 
 const zagrebDateFormat = new Intl.DateTimeFormat('en', { timeZone: 'Europe/Zagreb' });
 
@@ -30,9 +30,9 @@ test('acceptance 9: a rise to Poor gives one notification, and a second rise non
 
   try {
     await page.getByRole('button', { name: 'Sample data' }).click();
-    await page.getByRole('button', { name: 'Raise Koprivnica to Poor' }).click();
+    await page.getByRole('button', { name: 'Raise Bjelovar to Poor' }).click();
     await page
-      .getByRole('button', { name: 'Koprivnica · Air quality: Poor' })
+      .getByRole('button', { name: 'Bjelovar · Air quality: Poor' })
       .click({ timeout: 45_000 });
     await expect(page).toHaveURL('/');
     await expect(page.getByText('Poor', { exact: true }).first()).toBeVisible();

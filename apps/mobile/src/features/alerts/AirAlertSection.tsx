@@ -36,6 +36,7 @@ export function AirAlertSection(): ReactElement {
         <AlertSwitch kind="air" sourceName={airCity?.name} />
         <ThresholdRow
           sheetTitle={t('air.threshold')}
+          explanation={t('air.thresholdExplanation')}
           options={options}
           value={alertAir.band}
           onChange={(band) => updatePreferences({ alertAir: { ...alertAir, band } })}

@@ -49,6 +49,7 @@ export function PollenAlertSection(): ReactElement {
         <AlertSwitch kind="pollen" sourceName={city?.pollenStationName} />
         <ThresholdRow
           sheetTitle={t('pollen.threshold')}
+          explanation={t('pollen.thresholdExplanation')}
           options={options}
           value={alertPollen.level}
           onChange={(level) => updatePreferences({ alertPollen: { ...alertPollen, level } })}

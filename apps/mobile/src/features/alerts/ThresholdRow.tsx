@@ -21,6 +21,7 @@ export interface ThresholdOption<Value> {
 
 interface ThresholdRowProps<Value> {
   sheetTitle: string;
+  explanation: string;
   options: readonly ThresholdOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -35,6 +36,7 @@ function renderBadge({ level, tone }: ThresholdOption<unknown>): ReactElement {
 /** Shows the selected threshold. A tap opens a sheet that explains each option. */
 export function ThresholdRow<Value>({
   sheetTitle,
+  explanation,
   options,
   value,
   onChange,
@@ -53,13 +55,13 @@ export function ThresholdRow<Value>({
     <>
       <ListRow
         leading={selectedOption && renderBadge(selectedOption)}
-        title={t('threshold.title')}
+        title={t('threshold')}
         subtitle={selectedOption?.label}
         aria-label={`${sheetTitle}: ${selectedOption?.label ?? ''}`}
         onPress={() => setIsSheetOpen(true)}
       />
       <ModalSheet visible={isSheetOpen} title={sheetTitle} onClose={() => setIsSheetOpen(false)}>
-        <AppText secondary>{t('threshold.explanation')}</AppText>
+        <AppText secondary>{explanation}</AppText>
         <View role="radiogroup" aria-label={sheetTitle}>
           {options.map((option) => (
             <ListRow

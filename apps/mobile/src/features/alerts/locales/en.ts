@@ -6,7 +6,7 @@ export const en = {
     off: {
       title: 'Alerts are off',
       message:
-        'Turn one on and Lahor will tell you when the air worsens or your pollen rises. Alerts never carry ads.',
+        'Turn one on to hear when the air worsens or your pollen rises. Alerts never carry ads.',
     },
     on: {
       title: 'Alerts are on',
@@ -40,17 +40,19 @@ export const en = {
     title: 'You’re offline',
     message: 'Changes take effect once Lahor is open with a connection.',
   },
-  threshold: { title: 'Threshold', explanation: 'You get an alert at this level or any above it.' },
+  threshold: 'Threshold',
   air: {
     title: 'Air quality',
     toggle: 'Air alerts',
     schedule: '{{city}} · checked every hour',
     threshold: 'Air threshold',
+    thresholdExplanation:
+      'You get an alert when the official index rises to this level or above. It averages particles over 24 hours, so it can lag behind sudden smoke.',
     options: {
       moderate: 'An early warning for asthma and heart conditions',
       poor: 'Sensitive people should take it easy outdoors',
-      very_poor: 'Everyone should take it easy outdoors',
-      extremely_poor: 'Only the worst days',
+      very_poor: 'Healthy people can feel it too',
+      extremely_poor: 'Everyone should cut down on activity outdoors',
     },
     nearestStation: '{{city}} has no station, so alerts follow the nearest one: {{airCity}}.',
     noStation: {
@@ -65,6 +67,8 @@ export const en = {
     toggle: 'Pollen alerts',
     schedule: '{{city}} station · daily from 07:00',
     threshold: 'Pollen threshold',
+    thresholdExplanation:
+      'You get an alert on days when one of your allergens is measured or forecast at this level or above.',
     options: {
       low: 'Every day that your pollen is in the air',
       moderate: 'When most people with an allergy notice it',
@@ -87,7 +91,7 @@ export const en = {
     equalTimes: 'The two times are the same, so there are no quiet hours.',
   },
   sentData: {
-    title: 'What our server knows',
+    title: 'What our server keeps',
     sent: {
       title: 'While an alert is on',
       message:

@@ -40,17 +40,19 @@ export const hr = {
     title: 'Niste povezani s internetom',
     message: 'Promjene će vrijediti čim Lahor bude otvoren uz internetsku vezu.',
   },
-  threshold: { title: 'Prag', explanation: 'Upozorenje stiže na ovoj i svakoj višoj razini.' },
+  threshold: 'Prag',
   air: {
     title: 'Kvaliteta zraka',
     toggle: 'Upozorenja za zrak',
     schedule: '{{city}} · provjera svaki sat',
     threshold: 'Prag za zrak',
+    thresholdExplanation:
+      'Upozorenje stiže kad službeni indeks dosegne ovu ili višu razinu. Indeks uzima 24-satni prosjek čestica pa na iznenadni dim može reagirati sa zakašnjenjem.',
     options: {
       moderate: 'Rano upozorenje za osobe s astmom i bolestima srca',
       poor: 'Osjetljive osobe trebaju smanjiti napor na otvorenom',
-      very_poor: 'Svi trebaju smanjiti napor na otvorenom',
-      extremely_poor: 'Samo najgori dani',
+      very_poor: 'Tegobe mogu osjetiti i zdrave osobe',
+      extremely_poor: 'Svi trebaju smanjiti aktivnosti na otvorenom',
     },
     nearestStation:
       'Vaše mjesto ({{city}}) nema mjernu postaju pa upozorenja prate najbližu: {{airCity}}.',
@@ -67,6 +69,8 @@ export const hr = {
     toggle: 'Upozorenja za pelud',
     schedule: 'Postaja {{city}} · svaki dan od 07:00',
     threshold: 'Prag za pelud',
+    thresholdExplanation:
+      'Upozorenje stiže na dane kad je za neki od vaših alergena izmjerena ili prognozirana ova ili viša razina.',
     options: {
       low: 'Svaki dan kad je pelud koju pratite u zraku',
       moderate: 'Kad je osjeti većina osoba s alergijom',
@@ -88,7 +92,7 @@ export const hr = {
     equalTimes: 'Početak i kraj jednaki su pa tihih sati nema.',
   },
   sentData: {
-    title: 'Što zna naš poslužitelj',
+    title: 'Što čuva naš poslužitelj',
     sent: {
       title: 'Dok je upozorenje uključeno',
       message:
