@@ -1,9 +1,9 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { AirReading, Band } from '@/api/generated';
-import { zBand, zPollutantCode } from '@/api/generated/zod.gen';
 import { isReadingStale } from '@/features/air/air-freshness';
-import { POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
+import { POLLUTANT_CODES, POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
+import { findSpike } from '@/features/air/reading/spike';
 import { formatters } from '@/i18n/formatter';
 import { i18n, type Language } from '@/i18n/i18n';
 import { formatZagrebTime, getZagrebDate } from '@/time/zagreb-time';
@@ -17,8 +17,6 @@ export interface AirWidgetPollutant {
   symbol: string;
   valueText: string;
   band?: Band;
-  /** The number of `band` from 1 to 6, or 0 without a value. */
-  level: number;
 }
 
 export interface AirWidgetReading {
@@ -40,17 +38,24 @@ export interface AirWidgetContent {
 }
 
 function listPollutants(reading: AirReading, language: Language): AirWidgetPollutant[] {
-  return zPollutantCode.options.map((code) => {
-    const symbol = POLLUTANT_SYMBOLS[code];
+  return POLLUTANT_CODES.map((code) => {
     const pollutant = reading.pollutants[code];
-    if (!pollutant) return { symbol, valueText: '—', level: 0 };
     return {
-      symbol,
-      valueText: formatters[language].formatNumber(pollutant.value),
-      band: pollutant.band,
-      level: zBand.options.indexOf(pollutant.band) + 1,
+      symbol: POLLUTANT_SYMBOLS[code],
+      valueText: pollutant ? formatters[language].formatNumber(pollutant.value) : '—',
+      band: pollutant?.band,
     };
   });
+}
+
+function listWarnings(reading: AirReading, language: Language, now: number): string[] {
+  const t = i18n.getFixedT(language, ['widgets', 'common']);
+  const warnings = reading.partial ? [t('common:particlesNotMeasured')] : [];
+  if (isReadingStale(reading, now)) return [...warnings, t('common:outOfDate')];
+
+  const spike = findSpike(reading);
+  if (!spike) return warnings;
+  return [...warnings, t('air.lastHour', { band: t(`common:band.${spike.band}`).toLowerCase() })];
 }
 
 /** Decides what the air widget shows at `now`, on both platforms. */
@@ -71,10 +76,6 @@ export function getAirWidgetContent(data: WidgetData, now: number): AirWidgetCon
   const reading = readings?.find(({ cityId }) => cityId === airCity.id);
   if (!reading) return { ...emptyContent, ...heading, status: t('common:noCurrentReading') };
 
-  const warnings: string[] = [];
-  if (reading.partial) warnings.push(t('common:particlesNotMeasured'));
-  if (isReadingStale(reading, now)) warnings.push(t('common:outOfDate'));
-
   return {
     ...heading,
     reading: {
@@ -84,7 +85,7 @@ export function getAirWidgetContent(data: WidgetData, now: number): AirWidgetCon
       pollutants: listPollutants(reading, language),
     },
     status: t(`common:band.${reading.band}`),
-    warnings,
+    warnings: listWarnings(reading, language, now),
     // An absolute date stays true however late the system redraws the widget.
     footer: t('air.measured', {
       date: formatDate(getZagrebDate(reading.time), 'short'),

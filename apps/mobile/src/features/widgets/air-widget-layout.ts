@@ -1,5 +1,6 @@
 import type { StackNode, WidgetLayout, WidgetSize } from '@/adapters/widgets/widget-layout';
-import { zBand } from '@/api/generated/zod.gen';
+import { BANDS, getBandTone, getEaqi } from '@/features/air/bands';
+import { CONCENTRATION_UNIT } from '@/features/air/pollutants';
 import { i18n } from '@/i18n/i18n';
 import type { Palette, Tone } from '@/theme/palette';
 
@@ -58,33 +59,36 @@ function buildSummary(content: AirWidgetContent, tone: Tone, palette: Palette): 
       ? buildIndex(content, reading.eaqi, tone)
       : createEmptyMessage('cloud-outline', status, palette),
     SPACER,
-    ...warnings.map((warning) => createText(warning, 'label', palette.text)),
+    ...warnings.map((warning) => createText(warning, 'label', palette.text, 2)),
     createText(footer, 'caption', reading ? palette.text : palette.textSecondary),
   ]);
 }
 
 function buildPollutantTable(reading: AirWidgetReading, palette: Palette): StackNode {
-  const rows = reading.pollutants.flatMap(({ symbol, valueText, band, level }) => {
-    const tone = band && reading.isColored ? palette.air[band] : palette.neutral;
+  const rows = reading.pollutants.flatMap(({ symbol, valueText, band }) => {
+    const tone = getBandTone(palette, band, !reading.isColored);
     return [
       SPACER,
       createRow({ width: 'fill' }, [
         createRow({ width: 38 }, [createText(symbol, 'label', palette.text)]),
-        createMeter(level, zBand.options.length, tone.outline),
+        createMeter(band ? getEaqi(band) : 0, BANDS.length, tone.outline),
         createRow({ width: 36 }, [SPACER, createText(valueText, 'caption', palette.text)]),
       ]),
     ];
   });
   const card = { paddingHorizontal: 10, paddingVertical: 8, cornerRadius: 12 };
   return createColumn({ ...card, width: 'fill', height: 'fill', backgroundColor: palette.card }, [
-    createRow({ width: 'fill' }, [SPACER, createText('µg/m³', 'caption', palette.textSecondary)]),
+    createRow({ width: 'fill' }, [
+      SPACER,
+      createText(CONCENTRATION_UNIT, 'caption', palette.textSecondary),
+    ]),
     ...rows,
   ]);
 }
 
 function buildRoot(content: AirWidgetContent, size: WidgetSize, palette: Palette): StackNode {
   const { reading } = content;
-  const tone = reading?.isColored ? palette.air[reading.band] : palette.neutral;
+  const tone = getBandTone(palette, reading?.band, !reading?.isColored);
   return createRoot(reading ? tone.tint : palette.card, [
     createRow({ width: 'fill', height: 'fill' }, [
       buildSummary(content, tone, palette),
