@@ -1,10 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { darkPalette, lightPalette, type Palette } from './palette';
 import { fontFamilies } from './tokens';
@@ -62,14 +56,16 @@ const fonts = configureFonts({
 });
 
 export const lightTheme: AppTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts,
   colors: createPaperColors(lightPalette, darkPalette),
   palette: lightPalette,
 };
 
 export const darkTheme: AppTheme = {
-  ...MD3DarkTheme,
+  // Importing MD3DarkTheme would bundle all of Paper: its Babel plugin has no mapping for it.
+  ...DefaultTheme,
+  dark: true,
   fonts,
   colors: createPaperColors(darkPalette, lightPalette),
   palette: darkPalette,
