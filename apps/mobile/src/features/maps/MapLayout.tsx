@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -1,
     borderWidth: 1,
     borderBottomWidth: 0,
+    boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.06)',
     borderTopLeftRadius: cornerRadius.hero,
     borderTopRightRadius: cornerRadius.hero,
   },

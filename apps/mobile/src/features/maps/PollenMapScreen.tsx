@@ -45,6 +45,7 @@ function PollenMapContent(): ReactElement {
   const selectedRegionId = tappedRegionId ?? myCity?.regionId;
   const selection = summaries.find(({ region }) => region.id === selectedRegionId);
   const hasForecast = summaries.some(({ source }) => source === 'forecast');
+  const isFeedStale = isPollenStale(levels.data, now);
   const map = {
     markers: createStationMarkers(summaries, cities.data, palette, t),
     regions: summaries.map((summary) => createShadedRegion(summary, palette)),
@@ -54,7 +55,7 @@ function PollenMapContent(): ReactElement {
 
   return (
     <>
-      <MapBanner feed="pollen" query={levels} isStale={isPollenStale(levels.data, now)} />
+      <MapBanner feed="pollen" query={levels} isStale={isFeedStale} />
       <MapLayout map={map}>
         <MapLegend
           layout="inline"
@@ -66,6 +67,7 @@ function PollenMapContent(): ReactElement {
             summary={selection}
             allergens={allergens.data}
             today={getZagrebDate(now)}
+            isFeedStale={isFeedStale}
           />
         )}
       </MapLayout>

@@ -15,9 +15,16 @@ interface RegionDetailsProps {
   summary: RegionPollen;
   allergens: readonly Allergen[];
   today: string;
+  /** True when the screen's banner already says that the data is stale. */
+  isFeedStale: boolean;
 }
 
-export function RegionDetails({ summary, allergens, today }: RegionDetailsProps): ReactElement {
+export function RegionDetails({
+  summary,
+  allergens,
+  today,
+  isFeedStale,
+}: RegionDetailsProps): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
   const { formatDate } = useFormatter();
   const followedIds = usePreferences((preferences) => preferences.followedAllergenIds);
@@ -38,7 +45,7 @@ export function RegionDetails({ summary, allergens, today }: RegionDetailsProps)
           })}
         </AppText>
       </View>
-      {source === 'forecast' && isStale && (
+      {source === 'forecast' && isStale && !isFeedStale && (
         <NoticeBanner
           icon="time-outline"
           title={t('common:freshness.staleTitle')}

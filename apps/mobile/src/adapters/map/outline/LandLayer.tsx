@@ -1,18 +1,14 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/theme/theme';
 
-import croatia from '../../../../assets/map/croatia.json';
-import neighbors from '../../../../assets/map/neighbors.json';
 import { useMapColors } from '../map-colors';
 import type { MapRegion, MapViewProps } from '../map-view';
 import { getLayerTransform, type Camera } from './camera';
-import { createPathData, type Size } from './projection';
-
-const CROATIA_PATH_DATA = createPathData(croatia);
-const NEIGHBORS_PATH_DATA = createPathData(neighbors);
+import { getPathData, OUTLINES } from './path-data';
+import type { Size } from './projection';
 
 interface RegionShapeProps {
   region: MapRegion;
@@ -22,8 +18,7 @@ interface RegionShapeProps {
 
 function RegionShape({ region, scale, isHighlighted }: RegionShapeProps): ReactElement {
   const palette = usePalette();
-  const pathData = useMemo(() => createPathData(region.polygon), [region.polygon]);
-  const shape = { d: pathData, fill: region.fill ?? 'none' };
+  const shape = { d: getPathData(region.polygon), fill: region.fill ?? 'none' };
 
   if (isHighlighted) return <Path {...shape} stroke={palette.text} strokeWidth={1.75 / scale} />;
   if (region.fill) return <Path {...shape} fillOpacity={0.8} stroke={palette.card} />;
@@ -60,8 +55,16 @@ export function LandLayer({
           strokeWidth={0.8 / scale}
           strokeLinejoin="round"
         >
-          <Path d={NEIGHBORS_PATH_DATA} fill={colors.neighbor} stroke={colors.neighborBorder} />
-          <Path d={CROATIA_PATH_DATA} fill={colors.croatia} stroke={colors.croatiaBorder} />
+          <Path
+            d={getPathData(OUTLINES.neighbors)}
+            fill={colors.neighbor}
+            stroke={colors.neighborBorder}
+          />
+          <Path
+            d={getPathData(OUTLINES.croatia)}
+            fill={colors.croatia}
+            stroke={colors.croatiaBorder}
+          />
           {regions.map((region) => (
             <RegionShape key={region.id} region={region} scale={scale} />
           ))}

@@ -4,8 +4,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { MapViewProps } from '../map-view';
-import { createInitialCamera, createOverviewCamera, getLayerTransform, MAX_SCALE } from './camera';
-import { findTappedId } from './hit-test';
+import {
+  createInitialCamera,
+  createOverviewCamera,
+  getLayerTransform,
+  getViewportCenter,
+  MAX_SCALE,
+} from './camera';
+import { findNearestMarker, findTappedId } from './hit-test';
 import { layOutLabels } from './label-layout';
 import { LandLayer } from './LandLayer';
 import { OutlineMarker } from './OutlineMarker';
@@ -29,19 +35,25 @@ export function OutlineCanvas({
   onSelect,
 }: OutlineCanvasProps): ReactElement {
   const initialCamera = createInitialCamera(viewport, bottomInset);
-  const { liveCamera, settledCamera, panAndPinchGesture, zoomByFactor, resetCamera } = useCamera(
-    initialCamera,
-    viewport,
-  );
+  const { liveCamera, settledCamera, hasDragged, panAndPinchGesture, zoomByFactor, resetCamera } =
+    useCamera(initialCamera, viewport);
   const landStyle = useAnimatedStyle(() => ({
     transform: getLayerTransform(initialCamera, liveCamera.get(), viewport),
   }));
+  const center = getViewportCenter(viewport);
   const labelFrames = layOutLabels(markers, settledCamera, viewport);
   const layerProps = { viewport, regions, highlightedId, parentCamera: initialCamera };
 
   function selectAtPoint(point: Point): void {
     const id = findTappedId(point, liveCamera.get(), { markers, regions });
     if (id) onSelect(id);
+  }
+
+  // The centre of Croatia's bounding box is abroad, so the button zooms in on a marker near it.
+  function zoomInNearCenter(): void {
+    const maxDistance = Math.min(center.x, center.y);
+    const marker = findNearestMarker(markers, liveCamera.get(), center, maxDistance);
+    zoomByFactor(ZOOM_STEP, marker ?? center);
   }
 
   return (
@@ -63,10 +75,11 @@ export function OutlineCanvas({
               key={marker.id}
               marker={marker}
               camera={liveCamera}
+              hasDragged={hasDragged}
               labelFrame={labelFrames.get(marker.id)}
               zIndex={markers.length - index}
               isHighlighted={marker.id === highlightedId}
-              onPress={() => onSelect(marker.id)}
+              onSelect={() => onSelect(marker.id)}
             />
           ))}
         </View>
@@ -75,8 +88,8 @@ export function OutlineCanvas({
         bottomInset={bottomInset}
         canZoomIn={settledCamera.scale < MAX_SCALE}
         canZoomOut={settledCamera.scale > initialCamera.scale}
-        onZoomIn={() => zoomByFactor(ZOOM_STEP)}
-        onZoomOut={() => zoomByFactor(1 / ZOOM_STEP)}
+        onZoomIn={zoomInNearCenter}
+        onZoomOut={() => zoomByFactor(1 / ZOOM_STEP, center)}
         onReset={resetCamera}
       />
     </>

@@ -42,19 +42,21 @@ function MarkerLabel({ name, frame }: { name: string; frame: Rectangle }): React
 interface OutlineMarkerProps {
   marker: MapMarker;
   camera: SharedValue<Camera>;
+  hasDragged: SharedValue<boolean>;
   labelFrame: Rectangle | undefined;
   zIndex: number;
   isHighlighted: boolean;
-  onPress: () => void;
+  onSelect: () => void;
 }
 
 export function OutlineMarker({
   marker,
   camera,
+  hasDragged,
   labelFrame,
   zIndex,
   isHighlighted,
-  onPress,
+  onSelect,
 }: OutlineMarkerProps): ReactElement {
   const mapPoint = projectCoordinate(marker);
   const positionStyle = useAnimatedStyle(() => {
@@ -67,7 +69,12 @@ export function OutlineMarker({
       <Pressable
         role="button"
         aria-label={marker.accessibilityLabel}
-        onPress={onPress}
+        // A marker follows a drag that starts on it, so the pointer is released inside it.
+        onPress={() => !hasDragged.get() && onSelect()}
+        // VoiceOver would otherwise tap the centre, where another marker can be on top.
+        onAccessibilityTap={onSelect}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={onSelect}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
         <MarkerBadge marker={marker} isHighlighted={isHighlighted} />

@@ -4,19 +4,46 @@ import { projectCoordinate, type Point, type Rectangle, type Size } from './proj
 
 const LABEL_HEIGHT = 16;
 /** An estimate for the caption text style, which avoids measuring text. */
-const CHARACTER_WIDTH = 6.6;
-const LABEL_PADDING = 4;
+const CHARACTER_WIDTH = 6.4;
+const LABEL_PADDING = 5;
+const MAX_LABEL_SHIFT = 8;
 const MARKER_RADIUS = MARKER_SIZE / 2;
+/** A marker this close to an earlier one has its digit covered, and joins that marker's cluster. */
+const CLUSTER_DISTANCE = 21;
 
-/** Returns frames below, above, right and left of a marker, relative to its centre. */
-function listCandidateFrames(name: string): Rectangle[] {
+type Anchor = Point & Pick<MapMarker, 'id' | 'name'>;
+
+/** The first anchor is the marker on top. */
+type Cluster = [Anchor, ...Anchor[]];
+
+function clusterAnchors(anchors: readonly Anchor[]): Cluster[] {
+  const clusters: Cluster[] = [];
+  for (const anchor of anchors) {
+    const cluster = clusters.find((members) =>
+      members.some(({ x, y }) => Math.hypot(x - anchor.x, y - anchor.y) < CLUSTER_DISTANCE),
+    );
+    if (cluster) cluster.push(anchor);
+    else clusters.push([anchor]);
+  }
+  return clusters;
+}
+
+/** Returns the frames around `cluster` in order of preference. */
+function listCandidateFrames(cluster: Cluster): Rectangle[] {
+  const [{ x, y, name }] = cluster;
   const width = Math.ceil(name.length * CHARACTER_WIDTH) + 2 * LABEL_PADDING;
   const distance = MARKER_RADIUS + 1;
+  const xValues = cluster.map((anchor) => anchor.x);
+  const yValues = cluster.map((anchor) => anchor.y);
+  const below = { x: x - width / 2, y: Math.max(...yValues) + distance };
+  const above = { x: below.x, y: Math.min(...yValues) - distance - LABEL_HEIGHT };
   return [
-    { x: -width / 2, y: distance },
-    { x: -width / 2, y: -distance - LABEL_HEIGHT },
-    { x: distance, y: -LABEL_HEIGHT / 2 },
-    { x: -distance - width, y: -LABEL_HEIGHT / 2 },
+    below,
+    above,
+    { x: Math.max(...xValues) + distance, y: y - LABEL_HEIGHT / 2 },
+    { x: Math.min(...xValues) - distance - width, y: y - LABEL_HEIGHT / 2 },
+    { ...below, x: below.x + MAX_LABEL_SHIFT },
+    { ...below, x: below.x - MAX_LABEL_SHIFT },
   ].map((origin) => ({ ...origin, width, height: LABEL_HEIGHT }));
 }
 
@@ -40,8 +67,8 @@ function isInsideViewport({ x, y, width, height }: Rectangle, viewport: Size): b
 }
 
 /**
- * Returns label frames by marker id, relative to the marker's centre. Earlier markers choose first,
- * and a marker without a free side has no label.
+ * Returns label frames by marker id, relative to the marker's centre. Earlier markers choose first.
+ * A covered marker has no label, because its name would be read with the visible marker's digit.
  */
 export function layOutLabels(
   markers: readonly MapMarker[],
@@ -55,19 +82,18 @@ export function layOutLabels(
   const occupiedFrames: Rectangle[] = [];
   const framesById = new Map<string, Rectangle>();
 
-  const isFrameFree = (frame: Rectangle): boolean =>
-    isInsideViewport(frame, viewport) &&
-    !anchors.some((anchor) => overlapsMarker(frame, anchor)) &&
-    !occupiedFrames.some((occupiedFrame) => overlapsFrame(frame, occupiedFrame));
+  for (const cluster of clusterAnchors(anchors)) {
+    const frame = listCandidateFrames(cluster).find(
+      (candidate) =>
+        isInsideViewport(candidate, viewport) &&
+        !anchors.some((anchor) => overlapsMarker(candidate, anchor)) &&
+        !occupiedFrames.some((occupiedFrame) => overlapsFrame(candidate, occupiedFrame)),
+    );
+    if (!frame) continue;
 
-  for (const anchor of anchors) {
-    for (const candidate of listCandidateFrames(anchor.name)) {
-      const frame = { ...candidate, x: anchor.x + candidate.x, y: anchor.y + candidate.y };
-      if (!isFrameFree(frame)) continue;
-      occupiedFrames.push(frame);
-      framesById.set(anchor.id, candidate);
-      break;
-    }
+    const [{ id, x, y }] = cluster;
+    occupiedFrames.push(frame);
+    framesById.set(id, { ...frame, x: frame.x - x, y: frame.y - y });
   }
   return framesById;
 }

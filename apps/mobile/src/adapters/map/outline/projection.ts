@@ -12,6 +12,8 @@ export interface Size {
 
 export type Rectangle = Point & Size;
 
+export type Geometry = Pick<MultiPolygon, 'coordinates'>;
+
 const MAP_UNITS_PER_DEGREE = 100;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -29,15 +31,8 @@ export function projectBounds(
   return { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y };
 }
 
-export function projectRings({ coordinates }: Pick<MultiPolygon, 'coordinates'>): Point[][] {
+export function projectRings({ coordinates }: Geometry): Point[][] {
   return coordinates
     .flat()
     .map((ring) => ring.map(([lon = 0, lat = 0]) => projectCoordinate({ lat, lon })));
-}
-
-/** Returns SVG path data in map units. */
-export function createPathData(polygon: Pick<MultiPolygon, 'coordinates'>): string {
-  return projectRings(polygon)
-    .map((ring) => `M${ring.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`)
-    .join('');
 }

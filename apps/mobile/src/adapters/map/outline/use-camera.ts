@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { durationMs } from '@/theme/tokens';
 
-import { getViewportCenter, panCamera, zoomCamera, type Camera } from './camera';
+import { panCamera, zoomCamera, type Camera } from './camera';
 import type { Point, Size } from './projection';
 
 /** A released drag continues by the distance that its velocity covers in this time. */
@@ -22,14 +22,17 @@ interface CameraControls {
   liveCamera: SharedValue<Camera>;
   /** The value of `liveCamera` when it last stopped. */
   settledCamera: Camera;
+  /** True when the latest touch has dragged the map. */
+  hasDragged: SharedValue<boolean>;
   panAndPinchGesture: ComposedGesture;
-  zoomByFactor: (factor: number, focalPoint?: Point) => void;
+  zoomByFactor: (factor: number, focalPoint: Point) => void;
   resetCamera: () => void;
 }
 
 export function useCamera(initialCamera: Camera, viewport: Size): CameraControls {
   const liveCamera = useSharedValue(initialCamera);
   const [settledCamera, setSettledCamera] = useState(initialCamera);
+  const hasDragged = useSharedValue(false);
   const inertiaSeconds = useReducedMotion() ? 0 : INERTIA_SECONDS;
   const limits = { viewport, minScale: initialCamera.scale };
 
@@ -44,8 +47,9 @@ export function useCamera(initialCamera: Camera, viewport: Size): CameraControls
   }
 
   const panGesture = Gesture.Pan()
-    .withTestId('map-pan')
     .averageTouches(true)
+    .onBegin(() => hasDragged.set(false))
+    .onStart(() => hasDragged.set(true))
     .onChange(({ changeX, changeY }) => {
       liveCamera.set(panCamera(liveCamera.get(), { x: changeX, y: changeY }, limits));
     })
@@ -55,7 +59,6 @@ export function useCamera(initialCamera: Camera, viewport: Size): CameraControls
     });
 
   const pinchGesture = Gesture.Pinch()
-    .withTestId('map-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, { x: focalX, y: focalY }, limits));
     })
@@ -66,8 +69,9 @@ export function useCamera(initialCamera: Camera, viewport: Size): CameraControls
   return {
     liveCamera,
     settledCamera,
+    hasDragged,
     panAndPinchGesture: Gesture.Simultaneous(panGesture, pinchGesture),
-    zoomByFactor: (factor, focalPoint = getViewportCenter(viewport)) =>
+    zoomByFactor: (factor, focalPoint) =>
       animateCamera(zoomCamera(liveCamera.get(), factor, focalPoint, limits)),
     resetCamera: () => animateCamera(initialCamera),
   };
