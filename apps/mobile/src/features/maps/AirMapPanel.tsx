@@ -4,23 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { zBand } from '@/api/generated/zod.gen';
 import { AppText } from '@/components/AppText';
 import { ListRow } from '@/components/ListRow';
 import { AirBadge } from '@/features/air/AirBadge';
-import type { CityAir } from '@/features/ranking/monitored-cities';
+import { BANDS, getEaqi } from '@/features/air/bands';
+import type { CityReading } from '@/features/ranking/monitored-cities';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
-import { describeCityAir } from './air-markers';
+import { describeCityReading } from './air-markers';
 import { MapLegend } from './MapLegend';
 
-export function AirMapPanel({ myCityAir }: { myCityAir: CityAir | undefined }): ReactElement {
+export function AirMapPanel({
+  myCityReading,
+}: {
+  myCityReading: CityReading | undefined;
+}): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
   const palette = usePalette();
   const legendItems = [
-    ...zBand.options.map((band, index) => ({
-      text: String(index + 1),
+    ...BANDS.map((band) => ({
+      text: String(getEaqi(band)),
       colors: palette.air[band],
       label: t(`common:band.${band}`),
     })),
@@ -29,18 +33,18 @@ export function AirMapPanel({ myCityAir }: { myCityAir: CityAir | undefined }): 
 
   return (
     <>
-      {myCityAir && (
+      {myCityReading && (
         <View style={styles.myCity}>
           <ListRow
-            title={myCityAir.city.name}
-            subtitle={[t('common:myCity'), ...describeCityAir(myCityAir, t)].join(' · ')}
+            title={myCityReading.city.name}
+            subtitle={[t('common:myCity'), ...describeCityReading(myCityReading, t)].join(' · ')}
             leading={
               <AirBadge
-                index={myCityAir.status === 'fresh' ? myCityAir.reading : undefined}
+                index={myCityReading.status === 'fresh' ? myCityReading.reading : undefined}
                 size={40}
               />
             }
-            onPress={() => router.push(`/city/${myCityAir.city.id}`)}
+            onPress={() => router.push(`/city/${myCityReading.city.id}`)}
           />
           <Divider bold />
         </View>

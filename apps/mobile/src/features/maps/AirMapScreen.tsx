@@ -12,7 +12,7 @@ import { currentAirQuery } from '@/features/air/air-queries';
 import { citiesQuery, useMyCity } from '@/features/cities/city-queries';
 import {
   areAllReadingsStale,
-  getCityAir,
+  getCityReading,
   listMonitoredCities,
 } from '@/features/ranking/monitored-cities';
 import { useFormatter } from '@/i18n/formatter';
@@ -47,7 +47,7 @@ export function AirMapScreen(): ReactElement {
       <>
         <MapBanner feed="air" query={air} isStale={areAllReadingsStale(air.data, now)} />
         <MapLayout map={map}>
-          <AirMapPanel myCityAir={myCity && getCityAir(myCity, air.data, now)} />
+          <AirMapPanel myCityReading={myCity && getCityReading(myCity, air.data, now)} />
         </MapLayout>
       </>
     );

@@ -3,16 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasLoadFailed } from '@/api/query-state';
-import { useRefresh } from '@/api/use-refresh';
 import { ErrorView } from '@/components/ErrorView';
 import { ScreenLayout } from '@/components/ScreenLayout';
-import { citiesQuery, useMyCity } from '@/features/cities/city-queries';
+import { citiesQuery } from '@/features/cities/city-queries';
 import { isPollenStale } from '@/features/pollen/pollen-freshness';
-import {
-  allergensQuery,
-  nationalPollenQuery,
-  pollenRegionsQuery,
-} from '@/features/pollen/pollen-queries';
+import { nationalPollenQuery } from '@/features/pollen/pollen-queries';
+import { usePollenCatalog } from '@/features/pollen/use-pollen-catalog';
 import { usePalette } from '@/theme/theme';
 import { useNow } from '@/time/use-now';
 import { getZagrebDate } from '@/time/zagreb-time';
@@ -30,19 +26,16 @@ function PollenMapContent(): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
   const palette = usePalette();
   const now = useNow();
-  const myCity = useMyCity();
   const [tappedRegionId, setTappedRegionId] = useState<string>();
   const cities = useQuery(citiesQuery);
-  const regions = useQuery(pollenRegionsQuery);
-  const allergens = useQuery(allergensQuery);
   const levels = useQuery(nationalPollenQuery);
-  const refresh = useRefresh(['pollen', 'regions', 'allergens', 'cities', 'status']);
+  const { catalog, hasFailed, refresh } = usePollenCatalog();
 
-  if (hasLoadFailed(cities, regions, allergens, levels)) return <ErrorView refresh={refresh} />;
-  if (!cities.data || !regions.data || !allergens.data || !levels.data) return <MapSkeleton />;
+  if (hasFailed || hasLoadFailed(levels)) return <ErrorView refresh={refresh} />;
+  if (!catalog || !cities.data || !levels.data) return <MapSkeleton />;
 
-  const summaries = regions.data.map((region) => summarizeRegion(region, levels.data, now));
-  const selectedRegionId = tappedRegionId ?? myCity?.regionId;
+  const summaries = catalog.regions.map((region) => summarizeRegion(region, levels.data, now));
+  const selectedRegionId = tappedRegionId ?? catalog.myRegion?.id;
   const selection = summaries.find(({ region }) => region.id === selectedRegionId);
   const hasForecast = summaries.some(({ source }) => source === 'forecast');
   const isFeedStale = isPollenStale(levels.data, now);
@@ -65,7 +58,7 @@ function PollenMapContent(): ReactElement {
         {selection && (
           <RegionDetails
             summary={selection}
-            allergens={allergens.data}
+            allergens={catalog.allergens}
             today={getZagrebDate(now)}
             isFeedStale={isFeedStale}
           />

@@ -12,11 +12,11 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import type { RegionAllergen } from './region-pollen';
 
 function RegionAllergenRow({ allergen, isFollowed, todayLevel }: RegionAllergen): ReactElement {
-  const { t } = useTranslation(['maps', 'common']);
+  const { t } = useTranslation(['maps', 'pollen', 'common']);
   const palette = usePalette();
   const levelName = todayLevel && getPollenLevelName(todayLevel.level);
   const notes = [
-    isFollowed && t('pollen.following'),
+    isFollowed && t('pollen:following'),
     todayLevel?.measured === false && t('pollen.forecast'),
   ].filter(Boolean);
 
@@ -36,7 +36,7 @@ function RegionAllergenRow({ allergen, isFollowed, todayLevel }: RegionAllergen)
         <LevelTag label={t(`common:pollenLevel.${levelName}`)} tone={palette.pollen[levelName]} />
       ) : (
         <AppText variant="small" secondary>
-          {t('pollen.notReported')}
+          {t('pollen:notReported')}
         </AppText>
       )}
     </View>

@@ -25,12 +25,12 @@ export function RegionDetails({
   today,
   isFeedStale,
 }: RegionDetailsProps): ReactElement {
-  const { t } = useTranslation(['maps', 'common']);
+  const { t } = useTranslation(['maps', 'pollen', 'common']);
   const { formatDate } = useFormatter();
   const followedIds = usePreferences((preferences) => preferences.followedAllergenIds);
   const { region, source, todayLevels, lastMeasuredDate, isStale } = summary;
   const lastMeasuredText =
-    lastMeasuredDate && t('pollen.lastMeasured', { date: formatDate(lastMeasuredDate, 'long') });
+    lastMeasuredDate && t('pollen:lastMeasured', { date: formatDate(lastMeasuredDate, 'long') });
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { MapMarker } from '@/adapters/map/map-view';
-import type { CityAir } from '@/features/ranking/monitored-cities';
+import type { CityReading } from '@/features/ranking/monitored-cities';
 import type { Palette } from '@/theme/palette';
 import { formatZagrebTime } from '@/time/zagreb-time';
 
@@ -9,13 +9,13 @@ import { FOOTNOTE_MARK } from './legend-item';
 
 type Translate = TFunction<['maps', 'common']>;
 
-/** Returns the phrases that describe the reading of `cityAir`, or why there is none to show. */
-export function describeCityAir(cityAir: CityAir, t: Translate): string[] {
-  if (!cityAir.city.monitored) return [t('air.noStation')];
-  if (cityAir.status === 'missing') return [t('common:noCurrentReading')];
-  if (cityAir.status === 'stale') return [t('common:outOfDate')];
+/** Returns the phrases that describe the reading of `cityReading`, or why there is none to show. */
+export function describeCityReading(cityReading: CityReading, t: Translate): string[] {
+  if (!cityReading.city.monitored) return [t('air.noStation')];
+  if (cityReading.status === 'missing') return [t('common:noCurrentReading')];
+  if (cityReading.status === 'stale') return [t('common:outOfDate')];
 
-  const { band, time, partial } = cityAir.reading;
+  const { band, time, partial } = cityReading.reading;
   const summary = t('air.measuredAt', {
     band: t(`common:band.${band}`),
     time: formatZagrebTime(time),
@@ -23,23 +23,26 @@ export function describeCityAir(cityAir: CityAir, t: Translate): string[] {
   return partial ? [summary, t('common:particlesNotMeasured')] : [summary];
 }
 
-function getAppearance(cityAir: CityAir, palette: Palette): Pick<MapMarker, 'text' | 'colors'> {
-  if (cityAir.status !== 'fresh') return { text: '–', colors: palette.neutral };
-  const { eaqi, band, partial } = cityAir.reading;
+function getAppearance(
+  cityReading: CityReading,
+  palette: Palette,
+): Pick<MapMarker, 'text' | 'colors'> {
+  if (cityReading.status !== 'fresh') return { text: '–', colors: palette.neutral };
+  const { eaqi, band, partial } = cityReading.reading;
   return { text: `${eaqi}${partial ? FOOTNOTE_MARK : ''}`, colors: palette.air[band] };
 }
 
 /** Returns a marker for each of `cities`, the largest city first. */
 export function createAirMarkers(
-  cities: readonly CityAir[],
+  cities: readonly CityReading[],
   palette: Palette,
   t: Translate,
 ): MapMarker[] {
   return [...cities]
     .sort((left, right) => right.city.population - left.city.population)
-    .map((cityAir) => {
-      const { id, name, lat, lon } = cityAir.city;
-      const accessibilityLabel = [name, ...describeCityAir(cityAir, t)].join(', ');
-      return { id, name, lat, lon, accessibilityLabel, ...getAppearance(cityAir, palette) };
+    .map((cityReading) => {
+      const { id, name, lat, lon } = cityReading.city;
+      const accessibilityLabel = [name, ...describeCityReading(cityReading, t)].join(', ');
+      return { id, name, lat, lon, accessibilityLabel, ...getAppearance(cityReading, palette) };
     });
 }

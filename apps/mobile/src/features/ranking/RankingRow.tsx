@@ -1,25 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { LevelTag } from '@/components/LevelTag';
 import { PressableView } from '@/components/PressableView';
 import { AirBadge } from '@/features/air/AirBadge';
+import { joinPhrases, useAirText } from '@/features/air/air-text';
 import { POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
-import { useFormatter } from '@/i18n/formatter';
+import { useIsCompact } from '@/features/air/use-is-compact';
 import { usePreferences } from '@/store/preferences';
 import { spacing } from '@/theme/tokens';
 
 import type { RankingEntry } from './city-ranking';
 
-/** Below this window width, divided by the font scale, the band's name moves under the city's. */
-const MIN_TWO_COLUMN_WIDTH = 350;
-
 function useDetailLines(entry: RankingEntry, now: number): string[] {
   const { t } = useTranslation(['ranking', 'common']);
-  const { formatNumber, formatTimestamp } = useFormatter();
+  const { formatConcentration, formatTimestamp } = useAirText();
   if (entry.status === 'missing') return [t('notReporting')];
 
   const { time, pollutants, mainPollutant, partial } = entry.reading;
@@ -29,23 +27,22 @@ function useDetailLines(entry: RankingEntry, now: number): string[] {
 
   const lines = [];
   const pollutant = pollutants[mainPollutant];
-  if (pollutant) {
-    const concentration = `${formatNumber(pollutant.value)}\u00a0${pollutant.unit}`;
-    lines.push(`${POLLUTANT_SYMBOLS[mainPollutant]} · ${concentration}`);
-  }
+  if (pollutant)
+    lines.push(
+      joinPhrases([POLLUTANT_SYMBOLS[mainPollutant], formatConcentration(pollutant.value)]),
+    );
   if (partial) lines.push(t('common:particlesNotMeasured'));
   return lines;
 }
 
 export function RankingRow({ entry, now }: { entry: RankingEntry; now: number }): ReactElement {
   const { t } = useTranslation(['ranking', 'common']);
-  const { width, fontScale } = useWindowDimensions();
   const { city, rank } = entry;
   const isMyCity = usePreferences((preferences) => preferences.cityId === city.id);
   const detailLines = useDetailLines(entry, now);
   const freshReading = entry.status === 'fresh' ? entry.reading : undefined;
   const bandName = freshReading && t(`common:band.${freshReading.band}`);
-  const hasBandColumn = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const hasBandColumn = !useIsCompact();
 
   const bandLabel = bandName ? (
     <AppText variant="small" weight="medium" secondary={hasBandColumn}>
@@ -55,7 +52,7 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
   const labelParts = [
     city.name,
     isMyCity && t('common:myCity'),
-    rank && t('rank', { rank }),
+    rank !== undefined && t('rank', { rank }),
     freshReading && t('index', { eaqi: freshReading.eaqi }),
     bandName,
     ...detailLines,
@@ -64,7 +61,7 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
   return (
     <PressableView
       testID="ranking-row"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinPhrases(labelParts, ', ')}
       onPress={() => router.push(`/city/${city.id}`)}
       style={styles.row}
     >

@@ -1,24 +1,24 @@
 import { compareNames } from '@/i18n/text-search';
 
-import type { CityAir } from './monitored-cities';
+import type { CityReading } from './monitored-cities';
 
 export const RANKING_ORDERS = ['bestFirst', 'worstFirst'] as const;
 
 export type RankingOrder = (typeof RANKING_ORDERS)[number];
 
 /** Only a fresh city has a `rank`. Rank 1 is the cleanest city in either order. */
-export type RankingEntry = CityAir & { rank?: number };
+export type RankingEntry = CityReading & { rank?: number };
 
 export interface RankingSection {
-  key: CityAir['status'];
+  key: CityReading['status'];
   data: RankingEntry[];
 }
 
 /** Returns the fresh, stale and missing cities as sections, without the empty ones. */
-export function rankCities(cities: readonly CityAir[], order: RankingOrder): RankingSection[] {
-  const compareCityNames = (left: CityAir, right: CityAir): number =>
+export function rankCities(cities: readonly CityReading[], order: RankingOrder): RankingSection[] {
+  const compareCityNames = (left: CityReading, right: CityReading): number =>
     compareNames(left.city.name, right.city.name);
-  const listByName = (status: CityAir['status']): CityAir[] =>
+  const listByName = (status: CityReading['status']): CityReading[] =>
     cities.filter((city) => city.status === status).sort(compareCityNames);
 
   const rankedCities = cities

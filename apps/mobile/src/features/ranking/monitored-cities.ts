@@ -1,12 +1,16 @@
 import type { AirReading, City } from '@/api/generated';
 import { isReadingStale } from '@/features/air/air-freshness';
 
-export type CityAir =
+export type CityReading =
   | { city: City; status: 'fresh'; reading: AirReading }
   | { city: City; status: 'stale'; reading: AirReading }
   | { city: City; status: 'missing' };
 
-export function getCityAir(city: City, readings: readonly AirReading[], now: number): CityAir {
+export function getCityReading(
+  city: City,
+  readings: readonly AirReading[],
+  now: number,
+): CityReading {
   const reading = readings.find(({ cityId }) => cityId === city.id);
   if (!reading) return { city, status: 'missing' };
   return { city, status: isReadingStale(reading, now) ? 'stale' : 'fresh', reading };
@@ -16,8 +20,8 @@ export function listMonitoredCities(
   cities: readonly City[],
   readings: readonly AirReading[],
   now: number,
-): CityAir[] {
-  return cities.filter((city) => city.monitored).map((city) => getCityAir(city, readings, now));
+): CityReading[] {
+  return cities.filter((city) => city.monitored).map((city) => getCityReading(city, readings, now));
 }
 
 /** One late station is routine, so a screen of all cities is stale only without a fresh reading. */

@@ -18,7 +18,7 @@ interface RegionShapeProps {
 
 function RegionShape({ region, scale, isHighlighted }: RegionShapeProps): ReactElement {
   const palette = usePalette();
-  const shape = { d: getPathData(region.polygon), fill: region.fill ?? 'none' };
+  const shape = { d: getPathData(region.polygon), fill: region.fill ?? palette.card };
 
   if (isHighlighted) return <Path {...shape} stroke={palette.text} strokeWidth={1.75 / scale} />;
   if (region.fill) return <Path {...shape} fillOpacity={0.8} stroke={palette.card} />;

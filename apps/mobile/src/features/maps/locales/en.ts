@@ -13,15 +13,12 @@ export const en = {
     noData: 'No data',
     noDataToday: 'No pollen data today',
     offSeasonHint: 'Stations report less often outside the pollen season.',
-    lastMeasured: 'Last measurement: {{date}}',
     source: {
       measured: 'Measured in {{station}}, {{date}}',
       forecast: 'Forecast for {{station}}, {{date}}',
       none: '{{station}} station',
     },
-    following: 'Following',
     forecast: 'Forecast',
     forecastOnly: 'Forecast, not measured yet',
-    notReported: 'Not reported',
   },
 };

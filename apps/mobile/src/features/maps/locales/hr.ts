@@ -13,15 +13,12 @@ export const hr = {
     noData: 'Bez podataka',
     noDataToday: 'Danas nema podataka o peludi',
     offSeasonHint: 'Izvan sezone postaje rjeđe objavljuju podatke.',
-    lastMeasured: 'Zadnje mjerenje: {{date}}',
     source: {
       measured: 'Izmjereno {{date}} · postaja {{station}}',
       forecast: 'Prognoza za {{date}} · postaja {{station}}',
       none: 'Postaja {{station}}',
     },
-    following: 'Pratite',
     forecast: 'Prognoza',
     forecastOnly: 'Prognoza, još nije izmjereno',
-    notReported: 'Nije objavljeno',
   },
 };

@@ -4,7 +4,7 @@ export const hr = {
   order: { label: 'Redoslijed', bestFirst: 'Od najboljeg', worstFirst: 'Od najlošijeg' },
   rank: '{{rank}}. mjesto',
   index: 'indeks {{eaqi}}',
-  lastMeasured: 'Zadnje mjerenje {{timestamp}}',
+  lastMeasured: 'Posljednje mjerenje {{timestamp}}',
   notReporting: 'Postaja ne šalje podatke',
   empty: 'Nijedna postaja trenutačno ne šalje podatke. Poredak se vraća s novim mjerenjima.',
 };
