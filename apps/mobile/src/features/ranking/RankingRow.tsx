@@ -9,9 +9,9 @@ import { PressableView } from '@/components/PressableView';
 import { AirBadge } from '@/features/air/AirBadge';
 import { joinPhrases, useAirText } from '@/features/air/air-text';
 import { POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
-import { useIsCompact } from '@/features/air/use-is-compact';
 import { usePreferences } from '@/store/preferences';
 import { spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import type { RankingEntry } from './city-ranking';
 
