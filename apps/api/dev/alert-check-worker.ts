@@ -5,6 +5,7 @@ import { runAlertCheck } from '../src/alerts/alert-check.js';
 import { createRelaySender } from '../src/alerts/relay-sender.js';
 import { closeDatabase, openDatabase } from '../src/db/database.js';
 import { createResponseCache } from '../src/http/response-cache.js';
+import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';
 import type { CheckMeasurement } from './alert-check-process.js';
 
@@ -14,9 +15,11 @@ const [databaseUrl, relayUrl, now] = z
 const logger = createLogger('error');
 const database = openDatabase(databaseUrl, logger);
 const context = { database, logger, responseCache: createResponseCache(), getNow: (): Date => now };
+const sender = createRelaySender(relayUrl, logger);
+const { runJob } = createJobRunner(context, new AbortController().signal);
 
 const startTime = performance.now();
-await runAlertCheck(context, createRelaySender(relayUrl, logger));
+await runJob('alertCheck', () => runAlertCheck(context, sender));
 const measurement: CheckMeasurement = {
   durationMs: performance.now() - startTime,
   peakMemoryMb: process.resourceUsage().maxRSS / 1024,

@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { startAlertCheckProcess } from '../dev/alert-check-process.js';
 import { createFakePushSender } from '../dev/fake-push-sender.js';
 import { countDistinctTokens, createRelayStandIn } from '../dev/relay-stand-in.js';
@@ -55,15 +55,8 @@ it('duplicates no alert and loses at most one page when killed during a send', a
   );
   await expect(instance.completion).rejects.toThrow('SIGKILL');
 
-  // A check is skipped until PostgreSQL has released the killed process's lock.
-  const laterSends = await vi.waitFor(
-    async () => {
-      const sends = await runCheckAt(CHECK_TIME);
-      expect(sends).toHaveLength(SUBSCRIPTION_COUNT - SUBSCRIPTION_PAGE_SIZE);
-      return sends;
-    },
-    { timeout: 30_000 },
-  );
+  const laterSends = await runCheckAt(CHECK_TIME);
+  expect(laterSends).toHaveLength(SUBSCRIPTION_COUNT - SUBSCRIPTION_PAGE_SIZE);
   const earlierTokens = new Set(relay.notifications.map(({ tokens: [token] }) => token));
   expect(laterSends.filter(({ token }) => earlierTokens.has(token.replace(/^\w+:/, '')))).toEqual(
     [],

@@ -1,7 +1,6 @@
 import { listReadingsSince } from '../air/reading-repository.js';
 import { MONITORED_CITY_IDS } from '../air/stations.js';
 import type { ServerContext } from '../context.js';
-import { runWithAdvisoryLock } from '../db/advisory-lock.js';
 import { listPollenLevels } from '../pollen/repository.js';
 import { DAY_MS, formatZagrebDate } from '../time/zagreb-time.js';
 import { claimAlerts, releaseAlerts } from './alert-log-repository.js';
@@ -70,7 +69,8 @@ async function checkPage(
 }
 
 /**
- * Sends every air and pollen alert that is due, unless another instance is already doing so.
+ * Sends every air and pollen alert that is due. Run it as a job: the job runner's lock keeps two
+ * instances from overwriting each other's air episodes.
  * After `signal` aborts, the check ends with the current page, so a shutdown loses no alert.
  */
 export async function runAlertCheck(
@@ -79,22 +79,15 @@ export async function runAlertCheck(
   signal?: AbortSignal,
 ): Promise<void> {
   const { database, logger } = context;
-  await runWithAdvisoryLock(database, 'alert-delivery', async () => {
-    const conditions = await loadConditions(context);
-    const totals = { deliveredCount: 0, failedCount: 0, unregisteredCount: 0 };
-    let page = await listSubscriptionPage(database, SUBSCRIPTION_PAGE_SIZE);
-    while (page.length > 0 && !signal?.aborted) {
-      const { delivered, failed, unregistered } = await checkPage(
-        context,
-        sender,
-        conditions,
-        page,
-      );
-      totals.deliveredCount += delivered.length;
-      totals.failedCount += failed.length;
-      totals.unregisteredCount += unregistered.length;
-      page = await listSubscriptionPage(database, SUBSCRIPTION_PAGE_SIZE, page.at(-1)?.installId);
-    }
-    logger.info(totals, 'Alert check finished');
-  });
+  const conditions = await loadConditions(context);
+  const totals = { deliveredCount: 0, failedCount: 0, unregisteredCount: 0 };
+  let page = await listSubscriptionPage(database, SUBSCRIPTION_PAGE_SIZE);
+  while (page.length > 0 && !signal?.aborted) {
+    const { delivered, failed, unregistered } = await checkPage(context, sender, conditions, page);
+    totals.deliveredCount += delivered.length;
+    totals.failedCount += failed.length;
+    totals.unregisteredCount += unregistered.length;
+    page = await listSubscriptionPage(database, SUBSCRIPTION_PAGE_SIZE, page.at(-1)?.installId);
+  }
+  logger.info(totals, 'Alert check finished');
 }

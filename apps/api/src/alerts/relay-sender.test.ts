@@ -2,6 +2,7 @@ import type { RequestListener } from 'node:http';
 import { afterEach, expect, it, vi } from 'vitest';
 import { createRelayStandIn } from '../../dev/relay-stand-in.js';
 import { startStubServer } from '../../test/stub-server.js';
+import { waitUntil } from '../../test/wait-until.js';
 import { createLogger } from '../logger.js';
 import { createRelaySender, MAX_CONCURRENT_REQUEST_COUNT } from './relay-sender.js';
 
@@ -77,7 +78,9 @@ it('bounds the number of concurrent requests', async () => {
   async function onRequest() {
     pendingCount += 1;
     maxPendingCount = Math.max(maxPendingCount, pendingCount);
-    await vi.waitUntil(() => maxPendingCount >= MAX_CONCURRENT_REQUEST_COUNT, { timeout: 20_000 });
+    await waitUntil(() =>
+      expect(maxPendingCount).toBeGreaterThanOrEqual(MAX_CONCURRENT_REQUEST_COUNT),
+    );
     pendingCount -= 1;
   }
   await sendToRelay(createRelayStandIn({ onRequest }).handler, buildTokens(2000));

@@ -1,4 +1,4 @@
-import { load, type CheerioAPI } from 'cheerio';
+import { load, type CheerioAPI } from 'cheerio/slim';
 import { z } from 'zod';
 import { ALLERGENS } from '../pollen/catalog.js';
 import type { PollenLevel } from '../pollen/schemas.js';
