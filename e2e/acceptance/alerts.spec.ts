@@ -35,7 +35,9 @@ test('acceptance 9: a rise to Poor gives one notification, and a second rise non
       .getByRole('button', { name: 'Bjelovar · Air quality: Poor' })
       .click({ timeout: 45_000 });
     await expect(page).toHaveURL('/');
-    await expect(page.getByText('Poor', { exact: true }).first()).toBeVisible();
+    await expect(
+      page.getByText('Poor', { exact: true }).filter({ visible: true }).first(),
+    ).toBeVisible();
 
     await setPoorAir(false);
     await setPoorAir(true);

@@ -70,3 +70,16 @@ captureAlerts('time-picker', 'off', {
 captureAlerts('developer-panel', 'off', {
   interact: (page) => page.getByRole('button', { name: 'Sample data' }).click(),
 });
+
+const notification = {
+  id: '1',
+  kind: 'pollen',
+  title: 'Pollen today',
+  body: 'High: Ragweed. Station: Zagreb.',
+};
+
+captureAlerts('notification', 'on', {
+  preferences: ALERTS_ON,
+  prepare: ({ page }) => transformResponse(page, '/dev/notifications', () => [notification]),
+  interact: (page) => page.getByText(notification.body).waitFor(),
+});

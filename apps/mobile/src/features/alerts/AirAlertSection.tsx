@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { zBand } from '@/api/generated/zod.gen';
 import { ListCard } from '@/components/ListCard';
 import { Section } from '@/components/Section';
+import { getEaqi } from '@/features/air/bands';
 import { citiesQuery, useMyCity } from '@/features/cities/city-queries';
 import { updatePreferences, usePreferences } from '@/store/preferences';
 import { usePalette } from '@/theme/theme';
@@ -24,7 +24,7 @@ export function AirAlertSection(): ReactElement {
   const airCity = useQuery(citiesQuery).data?.find(({ id }) => id === city?.airCityId);
   const options = THRESHOLD_BANDS.map((band) => ({
     value: band,
-    level: zBand.options.indexOf(band) + 1,
+    level: getEaqi(band),
     label: t(`common:band.${band}`),
     description: t(`air.options.${band}`),
     tone: palette.air[band],
