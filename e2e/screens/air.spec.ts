@@ -12,20 +12,22 @@ const waitForForecast = ({ page, text }) => waitForText(page, text.air.forecast.
 const waitForSkeleton = ({ page }) => page.getByRole('progressbar').first().waitFor();
 const waitForLoadError = ({ page, text }) => waitForText(page, text.common.loadError.server.title);
 
-/** Makes PM2.5 the main pollutant of every current reading, with the given values. */
-function overrideReadings(page, { mean, lastHour, eaqi }) {
-  return transformResponse(page, '/air/current', (readings) =>
-    readings.map((reading) => ({
-      ...reading,
-      eaqi,
-      band: mean.band,
-      mainPollutant: 'PM2.5',
-      pollutants: {
-        ...reading.pollutants,
-        'PM2.5': { ...mean, unit: 'µg/m³', stationName: 'ZAGREB-1' },
-      },
-      lastHour: { ...reading.lastHour, 'PM2.5': lastHour },
-    })),
+/** Makes PM2.5 the main pollutant of each city's newest reading, with the given values. */
+async function overrideReadings(page, { mean, lastHour, eaqi }) {
+  const overrideReading = (reading) => ({
+    ...reading,
+    eaqi,
+    band: mean.band,
+    mainPollutant: 'PM2.5',
+    pollutants: {
+      ...reading.pollutants,
+      'PM2.5': { ...mean, unit: 'µg/m³', stationName: 'ZAGREB-1' },
+    },
+    lastHour: { ...reading.lastHour, 'PM2.5': lastHour },
+  });
+  await transformResponse(page, '/air/current', (readings) => readings.map(overrideReading));
+  await transformResponse(page, '/air/history', (history) =>
+    history.map((item) => (item.time && item === history.at(-1) ? overrideReading(item) : item)),
   );
 }
 
@@ -122,6 +124,17 @@ captureScreen('city-detail-particles', {
     await page.getByRole('radio', { name: /^30/ }).click();
     await page.getByRole('slider').first().tap();
   },
+});
+
+captureScreen('city-detail-extreme-value', {
+  path: '/city/zagreb',
+  prepare: ({ page }) =>
+    overrideReadings(page, {
+      eaqi: 5,
+      mean: { value: 51.7, band: 'very_poor' },
+      lastHour: extremeValue,
+    }),
+  show: ({ page }) => page.getByRole('radio', { name: 'PM2.5' }).click(),
 });
 
 captureScreen('city-detail-loading', {

@@ -27,7 +27,7 @@ it('switches both charts to a pollutant', async () => {
     text: 'Today, 07:00–08:00, 14.2 µg/m³, Fair, 24-hour mean 14.2',
   });
   expect(getChart('Trend')).toHaveAccessibilityValue({
-    text: 'Today, 20.3 µg/m³, Moderate, Highest hour 41.7',
+    text: 'Today, mean, 20.3 µg/m³, Moderate, Highest hour 41.7',
   });
 });
 

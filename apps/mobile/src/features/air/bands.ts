@@ -13,3 +13,9 @@ export function getEaqi(band: Band): number {
 export function getBandTone(palette: Palette, band: Band | undefined, isStale = false): Tone {
   return band && !isStale ? palette.air[band] : palette.neutral;
 }
+
+/** For thin segments, where the usual grey of a stale value would look like the empty track. */
+export function getMeterTone(palette: Palette, band: Band | undefined, isStale: boolean): Tone {
+  if (!isStale) return getBandTone(palette, band);
+  return { ...palette.neutral, fill: palette.controlBorder, outline: palette.controlBorder };
+}

@@ -40,10 +40,12 @@ export function buildTrendPoints(
 ): HistoryPoint[] {
   return listDatesEndingAt(getZagrebDate(now), dayCount).map((date) => {
     const day = days.find((candidate) => candidate.date === date);
+    const dateLabel = text.formatRelativeDate(date, now, 'long');
     return {
       key: date,
       axisLabel: text.formatDate(date, dayCount === WEEK_DAY_COUNT ? 'weekdayShort' : 'short'),
-      periodLabel: text.formatRelativeDate(date, now, 'long'),
+      periodLabel:
+        measure === 'index' ? dateLabel : text.t('history.meanOfDate', { date: dateLabel }),
       ...(day && getDayValues(day, measure, text)),
     };
   });

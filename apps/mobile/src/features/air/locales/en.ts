@@ -49,8 +49,7 @@ export const en = {
     },
     notReporting: {
       subtitle: 'The station isn’t reporting',
-      message:
-        'There is a station here, but it hasn’t sent recent measurements. They’ll appear as soon as it does.',
+      message: 'There is a station here, but it hasn’t sent recent measurements.',
     },
     noData: {
       subtitle: 'Waiting for measurements',
@@ -113,6 +112,7 @@ export const en = {
     days: '{{dayCount}} days',
     clockChange: '{{hours}} (clock change)',
     runningMeanValue: '24-hour mean {{value}}',
+    meanOfDate: '{{date}}, mean',
     dailyMean: 'Daily mean',
     highestHour: 'Highest hour',
     highestHourValue: 'Highest hour {{value}}',
@@ -121,7 +121,7 @@ export const en = {
     hourCount_other: '{{count}} hours measured',
     empty: {
       title: 'No measurements',
-      message: 'No station here reported any in this period.',
+      message: 'Lahor has none for this period.',
     },
   },
   forecast: {

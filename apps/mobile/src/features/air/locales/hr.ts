@@ -50,8 +50,7 @@ export const hr = {
     },
     notReporting: {
       subtitle: 'Postaja ne šalje podatke',
-      message:
-        'Ovdje postoji mjerna postaja, ali nije poslala novija mjerenja. Prikazat ćemo ih čim stignu.',
+      message: 'Ovdje postoji mjerna postaja, ali nije poslala novija mjerenja.',
     },
     noData: {
       subtitle: 'Čekamo mjerenja',
@@ -115,6 +114,7 @@ export const hr = {
     days: '{{dayCount}} dana',
     clockChange: '{{hours}} (pomak sata)',
     runningMeanValue: '24-satni prosjek {{value}}',
+    meanOfDate: '{{date}}, prosjek',
     dailyMean: 'Dnevni prosjek',
     highestHour: 'Satni maksimum',
     highestHourValue: 'Satni maksimum {{value}}',
@@ -124,7 +124,7 @@ export const hr = {
     hourCount_other: '{{count}} sati mjerenja',
     empty: {
       title: 'Nema mjerenja',
-      message: 'U ovom ih razdoblju nije poslala nijedna ovdašnja postaja.',
+      message: 'Lahor nema podataka za ovo razdoblje.',
     },
   },
   forecast: {

@@ -10,7 +10,7 @@ import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
 import { joinPhrases, useAirText } from '../air-text';
-import { BANDS, getBandTone, getEaqi } from '../bands';
+import { BANDS, getMeterTone, getEaqi } from '../bands';
 import {
   CONCENTRATION_UNIT,
   isParticulate,
@@ -34,7 +34,7 @@ export function PollutantRow({
 }: PollutantRowProps): ReactElement {
   const { t, formatNumber, formatConcentration } = useAirText();
   const isCompact = useIsCompact();
-  const tone = getBandTone(usePalette(), pollutant?.band, isStale);
+  const tone = getMeterTone(usePalette(), pollutant?.band, isStale);
   const name = t(`${POLLUTANT_MESSAGE_KEYS[code]}.name`);
   const bandLabel = pollutant ? t(`common:band.${pollutant.band}`) : t('pollutants.noReading');
   const concentration = pollutant && formatConcentration(pollutant.value);
@@ -44,21 +44,23 @@ export function PollutantRow({
       onPress={onPress}
       style={[styles.row, !isCompact && styles.columns]}
     >
-      <View style={[styles.columns, !isCompact && styles.flexible]}>
-        <View style={styles.flexible}>
-          <AppText variant="label">{POLLUTANT_SYMBOLS[code]}</AppText>
-          <AppText variant="caption" secondary>
-            {isParticulate(code) ? t('pollutants.meanName', { name }) : name}
+      <View style={!isCompact && styles.flexible}>
+        <View style={styles.columns}>
+          <AppText variant="label" style={styles.flexible}>
+            {POLLUTANT_SYMBOLS[code]}
           </AppText>
+          <ValueWithUnit
+            variant="subheader"
+            valueText={pollutant && formatNumber(pollutant.value)}
+            unit={CONCENTRATION_UNIT}
+          />
         </View>
-        <ValueWithUnit
-          variant="subheader"
-          valueText={pollutant && formatNumber(pollutant.value)}
-          unit={CONCENTRATION_UNIT}
-        />
+        <AppText variant="caption" secondary>
+          {isParticulate(code) ? t('pollutants.meanName', { name }) : name}
+        </AppText>
       </View>
       <View style={isCompact ? styles.columns : styles.bandColumn}>
-        <View style={styles.meter}>
+        <View style={isCompact && styles.meter}>
           <LevelMeter
             level={pollutant ? getEaqi(pollutant.band) : 0}
             maxLevel={BANDS.length}
@@ -80,10 +82,11 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   flexible: { flex: 1 },
   bandColumn: {
-    width: METER_WIDTH,
-    gap: spacing.xs,
-    marginLeft: spacing.xs,
-    paddingTop: spacing.xs,
+    width: '30%',
+    minWidth: METER_WIDTH,
+    alignSelf: 'flex-end',
+    gap: spacing.sm,
+    marginLeft: spacing.md,
   },
   meter: { width: METER_WIDTH },
   bandLabel: { flexShrink: 1 },

@@ -6,7 +6,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
 import { usePalette } from '@/theme/theme';
 
-import { BANDS, getBandTone } from '../bands';
+import { BANDS, getBandTone, getMeterTone } from '../bands';
 import type { CurrentReading } from '../city-air';
 
 const SIZE = 112;
@@ -35,7 +35,7 @@ function createSegmentPath(index: number): string {
 export function IndexGauge({ reading, isStale }: CurrentReading): ReactElement {
   const { t } = useTranslation('air');
   const palette = usePalette();
-  const { onTint } = getBandTone(palette, reading.band, isStale);
+  const activeTone = getMeterTone(palette, reading.band, isStale);
   return (
     <View
       accessible
@@ -45,8 +45,8 @@ export function IndexGauge({ reading, isStale }: CurrentReading): ReactElement {
     >
       <Svg width={SIZE} height={HEIGHT} style={StyleSheet.absoluteFill}>
         {BANDS.map((band, index) => {
-          const { fill, outline } = getBandTone(palette, band, isStale);
           const isActive = band === reading.band;
+          const { fill, outline } = isActive ? activeTone : getBandTone(palette, band, isStale);
           const strokeWidth = isActive ? ACTIVE_STROKE_WIDTH : STROKE_WIDTH;
           const path = createSegmentPath(index);
           return (
@@ -57,10 +57,15 @@ export function IndexGauge({ reading, isStale }: CurrentReading): ReactElement {
           );
         })}
       </Svg>
-      <AppText variant="hero" color={onTint} allowFontScaling={false} style={styles.digit}>
+      <AppText
+        variant="hero"
+        color={activeTone.onTint}
+        allowFontScaling={false}
+        style={styles.digit}
+      >
         {reading.eaqi}
       </AppText>
-      <AppText variant="caption" weight="medium" color={onTint} allowFontScaling={false}>
+      <AppText variant="caption" weight="medium" color={activeTone.onTint} allowFontScaling={false}>
         {t('indexMaximum')}
       </AppText>
     </View>
