@@ -7,11 +7,14 @@ import type { City } from './schemas.js';
 
 const MAX_AIR_CITY_DISTANCE_KM = 40;
 
+/** Three decimals are about 100 m. More only enlarge a response that every launch needs. */
+const coordinateSchema = z.coerce.number().transform((degrees) => Number(degrees.toFixed(3)));
+
 const cityRowSchema = z.object({
   id: z.string(),
   name: z.string(),
-  lat: z.coerce.number(),
-  lon: z.coerce.number(),
+  lat: coordinateSchema,
+  lon: coordinateSchema,
   regionId: z.string(),
   population: z.coerce.number().int(),
 });

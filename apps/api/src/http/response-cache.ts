@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { constants, gzip } from 'node:zlib';
 import calculateEtag from 'etag';
 import type { Response } from 'express';
 import { LRUCache } from 'lru-cache';
@@ -27,8 +27,9 @@ export interface ResponseCache {
 
 export async function encodeBody(value: object | Promise<object>): Promise<EncodedBody> {
   const json = Buffer.from(JSON.stringify(await value));
+  const gzipped = await compress(json, { level: constants.Z_BEST_COMPRESSION });
   // The ETag is weak because both encodings share it.
-  return { json, gzipped: await compress(json), etag: calculateEtag(json, { weak: true }) };
+  return { json, gzipped, etag: calculateEtag(json, { weak: true }) };
 }
 
 /** Express turns the response into a 304 when If-None-Match equals the ETag. */

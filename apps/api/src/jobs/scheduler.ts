@@ -5,7 +5,6 @@ import { runTransaction } from '../db/database.js';
 import { TIME_ZONE } from '../time/zagreb-time.js';
 
 const POLLING_INTERVAL_SECONDS = 10;
-const JOB_EXPIRATION_MINUTES = 55;
 
 export interface Schedule {
   name: string;
@@ -34,12 +33,7 @@ export async function startScheduler(
     await boss.start();
     for (const { name, cron } of schedules) {
       // At most one job waits per queue, and the next occurrence is its retry.
-      await boss.createQueue(name, {
-        name,
-        policy: 'short',
-        retryLimit: 0,
-        expireInMinutes: JOB_EXPIRATION_MINUTES,
-      });
+      await boss.createQueue(name, { name, policy: 'short', retryLimit: 0 });
       await boss.schedule(name, cron, {}, { tz: TIME_ZONE });
     }
   });
