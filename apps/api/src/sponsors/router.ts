@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import express, { Router } from 'express';
 import type { ServerContext } from '../context.js';
 import { negotiateLanguage, type Language } from '../http/language.js';
