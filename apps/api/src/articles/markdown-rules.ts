@@ -9,6 +9,7 @@ const SUPPORTED_TOKEN_TYPES = new Set([
   'em',
   'escape',
   'heading',
+  'hr',
   'link',
   'list',
   'list_item',

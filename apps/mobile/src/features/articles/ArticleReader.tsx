@@ -20,10 +20,10 @@ import { MarkdownBody } from './markdown/MarkdownBody';
 
 interface ArticleReaderProps {
   article: Article;
-  relatedArticles: readonly Article[];
+  nextArticles: readonly Article[];
 }
 
-export function ArticleReader({ article, relatedArticles }: ArticleReaderProps): ReactElement {
+export function ArticleReader({ article, nextArticles }: ArticleReaderProps): ReactElement {
   const { t } = useTranslation('articles');
   const { formatDate } = useFormatter();
   const date = formatDate(getZagrebDate(article.publishedAt), 'withYear');
@@ -50,11 +50,11 @@ export function ArticleReader({ article, relatedArticles }: ArticleReaderProps):
           message={t('disclaimer.message')}
         />
       </View>
-      {relatedArticles.length > 0 && (
-        <Section title={t('related')}>
+      {nextArticles.length > 0 && (
+        <Section title={t('readNext')}>
           <ListCard>
-            {relatedArticles.map((relatedArticle) => (
-              <ArticleRow key={relatedArticle.id} article={relatedArticle} />
+            {nextArticles.map((nextArticle) => (
+              <ArticleRow key={nextArticle.id} article={nextArticle} />
             ))}
           </ListCard>
         </Section>

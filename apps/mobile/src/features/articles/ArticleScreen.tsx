@@ -12,7 +12,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { cornerRadius } from '@/theme/tokens';
 
 import { articlesQuery } from './article-queries';
-import { findRelatedArticles } from './article-rules';
+import { findNextArticles } from './article-rules';
 import { ArticleReader } from './ArticleReader';
 
 const SKELETON_LINE_WIDTHS = ['100%', '94%', '98%', '88%', '96%', '60%'] as const;
@@ -49,7 +49,5 @@ export function ArticleScreen(): ReactElement {
   }
 
   if (!article) return <ScreenLayout title={t('title')}>{renderFallback()}</ScreenLayout>;
-  return (
-    <ArticleReader article={article} relatedArticles={findRelatedArticles(articles, article)} />
-  );
+  return <ArticleReader article={article} nextArticles={findNextArticles(articles, article)} />;
 }

@@ -8,6 +8,7 @@ export interface ArtworkColors {
 }
 
 export const SUN_COLOR = '#F5C866';
+export const POLLEN_COLOR = '#E3AA3C';
 
 export const ARTWORK_COLORS: Record<'light' | 'dark', Record<ArticleCategory, ArtworkColors>> = {
   light: {

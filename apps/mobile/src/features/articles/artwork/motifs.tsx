@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { SUN_COLOR, type ArtworkColors } from './artwork-colors';
+import { POLLEN_COLOR, SUN_COLOR, type ArtworkColors } from './artwork-colors';
 
-const PETAL_ANGLES = [0, 45, 90, 135];
+const SPIKE_ANGLES = [0, 30, 60, 90, 120, 150];
+const PORE_ANGLES = [0, 60, 120, 180, 240, 300];
 const POLLEN_GRAINS = [
   { cx: 62, cy: 62, r: 4 },
   { cx: 96, cy: 40, r: 3 },
@@ -26,21 +27,23 @@ function PollenGrains(): ReactElement {
   );
 }
 
-function Flower({ transform, fill }: { transform: string; fill: string }): ReactElement {
+function MagnifiedGrain({
+  transform,
+  poreColor,
+}: {
+  transform: string;
+  poreColor: string;
+}): ReactElement {
   return (
-    <G transform={transform} fill={fill}>
-      {PETAL_ANGLES.map((angle) => (
-        <Rect
-          key={angle}
-          x={-7}
-          y={-29}
-          width={14}
-          height={58}
-          rx={7}
-          transform={`rotate(${angle})`}
-        />
+    <G transform={transform} fill={POLLEN_COLOR}>
+      {SPIKE_ANGLES.map((angle) => (
+        <Path key={angle} d="M0-38L8-25V25L0 38L-8 25V-25Z" transform={`rotate(${angle})`} />
       ))}
-      <Circle r={11} fill={SUN_COLOR} />
+      <Circle r={28} />
+      {PORE_ANGLES.map((angle) => (
+        <Circle key={angle} cy={15} r={3.2} fill={poreColor} transform={`rotate(${angle})`} />
+      ))}
+      <Circle r={3.2} fill={poreColor} />
     </G>
   );
 }
@@ -59,17 +62,17 @@ export function AirMotif({ stroke, fill }: ArtworkColors): ReactElement {
   );
 }
 
+/** Shows no recognisable plant, which a reader could take for the one in the article. */
 export function PollenMotif({ stroke, fill }: ArtworkColors): ReactElement {
   return (
     <>
       <G stroke={stroke} strokeWidth={4}>
-        <Path d="M166 70C160 100 164 130 170 162M208 104C206 124 198 144 194 162" />
         <Path d="M52 162C52 140 48 126 40 114M62 162C62 136 66 118 76 104" />
+        <Path d="M126 162C126 148 123 138 117 130M136 162C136 144 139 134 146 126" />
         <Path d="M304 162C304 146 300 136 294 128M314 162C314 140 318 128 326 118" />
       </G>
-      <Path d="M165 134C144 134 132 122 130 106C150 106 162 116 165 134Z" fill={stroke} />
-      <Flower transform="translate(168 64) scale(1.1)" fill={fill} />
-      <Flower transform="translate(209 103) scale(0.66)" fill={fill} />
+      <MagnifiedGrain transform="translate(172 68) scale(1.08) rotate(10)" poreColor={fill} />
+      <MagnifiedGrain transform="translate(221 113) scale(0.52)" poreColor={fill} />
       <PollenGrains />
     </>
   );

@@ -4,7 +4,7 @@ export const en = {
   filter: { label: 'Category', all: 'All' },
   category: { air: 'Air', pollen: 'Pollen', allergies: 'Allergies', tips: 'Tips' },
   readingTime: '{{minutes}} min read',
-  related: 'Read next',
+  readNext: 'Read next',
   disclaimer: {
     title: 'General information',
     message:

@@ -4,7 +4,7 @@ export const hr = {
   filter: { label: 'Kategorija', all: 'Sve' },
   category: { air: 'Zrak', pollen: 'Pelud', allergies: 'Alergije', tips: 'Savjeti' },
   readingTime: '{{minutes}} min čitanja',
-  related: 'Pročitajte još',
+  readNext: 'Pročitajte još',
   disclaimer: {
     title: 'Opće informacije',
     message:

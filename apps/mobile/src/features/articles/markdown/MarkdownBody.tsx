@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MarkedLexer as tokenizeMarkdown, type Token, type Tokens } from 'react-native-marked';
+import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -11,79 +12,116 @@ import { narrowToken } from './markdown-tokens';
 import { MarkdownTable } from './MarkdownTable';
 import { MarkdownText } from './MarkdownText';
 
-function MarkdownList({ list }: { list: Tokens.List }): ReactElement {
+const TEXT_PROPS = {
+  main: { heading: { variant: 'header' }, paragraph: { variant: 'prose' } },
+  footer: {
+    heading: { variant: 'overline', secondary: true },
+    paragraph: { variant: 'small', secondary: true },
+  },
+} as const;
+
+interface BlockProps<BlockToken> {
+  token: BlockToken;
+  section: keyof typeof TEXT_PROPS;
+}
+
+function NestedBlocks({ token, section }: BlockProps<{ tokens: Token[] }>): ReactElement {
+  return (
+    <View style={styles.nestedBlocks}>
+      {token.tokens.map((childToken, index) => (
+        <Block key={index} token={childToken} section={section} />
+      ))}
+    </View>
+  );
+}
+
+function ListBlock({ token, section }: BlockProps<Tokens.List>): ReactElement {
   const palette = usePalette();
   return (
     <View role="list" style={styles.list}>
-      {list.items.map((item, index) => (
+      {token.items.map((item, index) => (
         <View key={index} role="listitem" style={styles.row}>
           <AppText
-            variant="prose"
+            {...TEXT_PROPS[section].paragraph}
             weight="bold"
             color={palette.primary}
             tabular
-            aria-hidden={!list.ordered}
+            aria-hidden={!token.ordered}
           >
-            {list.ordered ? `${Number(list.start) + index}.` : '•'}
+            {token.ordered ? `${Number(token.start) + index}.` : '•'}
           </AppText>
-          <View style={styles.rowContent}>{item.tokens.map(renderBlock)}</View>
+          <NestedBlocks token={item} section={section} />
         </View>
       ))}
     </View>
   );
 }
 
-function MarkdownWarning({ quote }: { quote: Tokens.Blockquote }): ReactElement {
+function WarningBlock(props: BlockProps<Tokens.Blockquote>): ReactElement {
   const { warning } = usePalette();
   return (
     <View style={[styles.row, styles.warning, { backgroundColor: warning.tint }]}>
       <Icon name="alert-circle-outline" size={22} color={warning.onTint} />
-      <View style={styles.rowContent}>{quote.tokens.map(renderBlock)}</View>
+      <NestedBlocks {...props} />
     </View>
   );
 }
 
-function renderBlock(rawToken: Token, index: number): ReactElement | null {
+function Block({ token: rawToken, section }: BlockProps<Token>): ReactElement | null {
   const token = narrowToken(rawToken);
+  const { heading, paragraph } = TEXT_PROPS[section];
   switch (token.type) {
     case 'heading':
       return (
         <MarkdownText
-          key={index}
+          {...heading}
           tokens={token.tokens}
           role="heading"
-          variant={token.depth <= 2 ? 'header' : 'subheader'}
-          style={styles.heading}
+          style={section === 'main' && styles.heading}
         />
       );
     case 'paragraph':
     case 'text':
-      return <MarkdownText key={index} tokens={token.tokens ?? [token]} />;
+      return <MarkdownText {...paragraph} tokens={token.tokens ?? [token]} />;
     case 'list':
-      return <MarkdownList key={index} list={token} />;
+      return <ListBlock token={token} section={section} />;
     case 'blockquote':
-      return <MarkdownWarning key={index} quote={token} />;
+      return <WarningBlock token={token} section={section} />;
     case 'table':
-      return <MarkdownTable key={index} table={token} />;
+      return <MarkdownTable table={token} />;
+    case 'hr':
+      return <Divider bold />;
     default:
       return null;
   }
 }
 
-/** The library's own renderer is not used, because it loads remote images and opens any link. */
+/**
+ * Renders `markdown`, with everything after its first horizontal rule as a footer. The library's
+ * own renderer is not used, because it loads remote images and opens links of any scheme.
+ */
 export const MarkdownBody = memo(function MarkdownBody({
   markdown,
 }: {
   markdown: string;
 }): ReactElement {
-  return <View style={styles.body}>{tokenizeMarkdown(markdown).map(renderBlock)}</View>;
+  const tokens = tokenizeMarkdown(markdown);
+  const ruleIndex = tokens.findIndex(({ type }) => type === 'hr');
+  const footerIndex = ruleIndex === -1 ? tokens.length : ruleIndex;
+  return (
+    <View style={styles.body}>
+      {tokens.map((token, index) => (
+        <Block key={index} token={token} section={index < footerIndex ? 'main' : 'footer'} />
+      ))}
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
   body: { gap: spacing.lg },
   heading: { marginTop: spacing.md, marginBottom: -spacing.xs },
-  list: { gap: spacing.md },
+  list: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md },
-  rowContent: { flex: 1, gap: spacing.sm },
+  nestedBlocks: { flex: 1, gap: spacing.sm },
   warning: { padding: spacing.lg, borderRadius: cornerRadius.card },
 });

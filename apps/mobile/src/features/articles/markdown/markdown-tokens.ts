@@ -7,6 +7,7 @@ export type SupportedToken =
   | Tokens.Em
   | Tokens.Escape
   | Tokens.Heading
+  | Tokens.Hr
   | Tokens.Link
   | Tokens.List
   | Tokens.Paragraph
