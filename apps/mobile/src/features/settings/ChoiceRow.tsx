@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
-import { ListCard } from '@/components/ListCard';
+import { ChoiceSheet } from '@/components/ChoiceSheet';
+import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { ModalSheet } from '@/components/ModalSheet';
 
 interface ChoiceRowProps<Value> {
   title: string;
@@ -23,12 +21,6 @@ export function ChoiceRow<Value extends string>({
   onChange,
 }: ChoiceRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectValue(selectedValue: Value): void {
-    setIsOpen(false);
-    onChange(selectedValue);
-  }
-
   return (
     <>
       <ListRow
@@ -37,27 +29,14 @@ export function ChoiceRow<Value extends string>({
         subtitle={options.find((option) => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
-      <ModalSheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" aria-label={title}>
-          <ListCard>
-            {options.map((option) => (
-              <ListRow
-                key={option.value}
-                role="radio"
-                aria-checked={option.value === value}
-                title={option.label}
-                trailing={
-                  <Icon
-                    name={option.value === value ? 'radio-button-on' : 'radio-button-off'}
-                    size={24}
-                  />
-                }
-                onPress={() => selectValue(option.value)}
-              />
-            ))}
-          </ListCard>
-        </View>
-      </ModalSheet>
+      <ChoiceSheet
+        visible={isOpen}
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

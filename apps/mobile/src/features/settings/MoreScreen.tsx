@@ -6,6 +6,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Section } from '@/components/Section';
+import { EraseDiaryRow } from '@/features/diary/EraseDiaryRow';
 
 import { DisplaySettings } from './DisplaySettings';
 import { PersonalSettings } from './PersonalSettings';
@@ -43,6 +44,7 @@ export function MoreScreen(): ReactElement {
             subtitle={t('privacy.subtitle')}
             onPress={() => router.navigate('/privacy')}
           />
+          <EraseDiaryRow />
         </ListCard>
       </Section>
       <VersionFooter />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { useDeliveryStatus } from '@/features/alerts/use-delivery-status';
 import { useMyCity } from '@/features/cities/city-queries';
 import { usePreferences, type Preferences } from '@/store/preferences';
 
@@ -13,9 +14,11 @@ function getAlertState({ alertAir, alertPollen }: Preferences): 'both' | 'air' |
 }
 
 export function PersonalSettings(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'alerts', 'common']);
   const city = useMyCity();
   const alertState = usePreferences(getAlertState);
+  const deliveryStatus = useDeliveryStatus();
+  const hasDeliveryProblem = deliveryStatus !== 'on' && deliveryStatus !== 'off';
   const allergenCount = usePreferences((preferences) => preferences.followedAllergenIds.length);
   return (
     <ListCard>
@@ -38,7 +41,11 @@ export function PersonalSettings(): ReactElement {
       <ListRow
         icon="notifications-outline"
         title={t('more.alerts')}
-        subtitle={t(`more.alertState.${alertState}`)}
+        subtitle={
+          hasDeliveryProblem
+            ? t(`alerts:status.${deliveryStatus}.title`)
+            : t(`more.alertState.${alertState}`)
+        }
         onPress={() => router.navigate('/alerts')}
       />
       <ListRow

@@ -16,7 +16,7 @@ export const en = {
     },
     widgets: 'Widgets help',
     widgetsHint: 'Air and pollen on your home screen',
-    version: 'Lahor, version {{version}}',
+    version: 'Version {{version}}',
     tagline: 'Lahor is Croatian for a gentle breeze.',
   },
   systemDefault: 'Same as phone',
@@ -77,7 +77,7 @@ export const en = {
       outlines: { title: 'Natural Earth', text: 'Outlines of regions and countries' },
     },
     disclaimer:
-      'Lahor is not an official app of these institutions. Its advice is general information and does not replace your doctor’s.',
+      'Lahor is not an official app of these institutions. Its advice is general information and is no substitute for seeing a doctor.',
   },
   privacy: {
     title: 'Privacy statement',
@@ -103,11 +103,11 @@ export const en = {
       },
       requests: {
         title: 'When data loads',
-        text: 'The app and its widgets send your language, a random code for this installation, and the city or region to show. Like any server, ours sees your IP address, which it holds briefly to limit excessive requests. It writes none of this to its logs.',
+        text: 'The app and its widgets send your language, a random number for this installation, and the city or region to show. Like any server, ours sees your IP address, which it holds briefly to limit excessive requests. It writes none of this to its logs.',
       },
       alerts: {
         title: 'Only if you turn on alerts',
-        text: 'The server stores the installation code, your phone’s notification address, your city and region, alert levels, quiet hours and language, and when alerts were last in use. It receives your allergens only while pollen alerts are on.\n\nTurning both alerts off deletes all this as soon as you are online, and so does a year of inactivity. To avoid repeats, the server keeps the kind and time of each alert with the installation code for 7 days.',
+        text: 'The server stores the installation number, your phone’s notification address, your city and region, thresholds, quiet hours and language, when alerts were last in use, and whether you have already been alerted to the current pollution. It receives your allergens only while pollen alerts are on.\n\nTurning both alerts off deletes all this once Lahor is open with a connection, and so does a year of inactivity. To avoid repeats, the server keeps the kind and time of each alert with the installation number for 7 days.',
       },
       delivery: {
         title: 'Notification delivery',
@@ -123,7 +123,7 @@ export const en = {
       },
       erasure: {
         title: 'Removing your data',
-        text: '“Erase diary” under More deletes every entry. To remove everything, turn off alerts and then uninstall Lahor. You can withdraw location and notification permissions in your phone’s settings at any time.',
+        text: '“Erase diary” under More deletes every entry. To remove everything, turn off alerts while online and then uninstall Lahor. You can withdraw location and notification permissions in your phone’s settings at any time.',
       },
     },
   },

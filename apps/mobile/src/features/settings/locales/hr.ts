@@ -17,8 +17,8 @@ export const hr = {
     },
     widgets: 'Pomoć za widgete',
     widgetsHint: 'Zrak i pelud na početnom zaslonu',
-    version: 'Lahor, verzija {{version}}',
-    tagline: 'Zrak i pelud za cijelu Hrvatsku.',
+    version: 'Verzija {{version}}',
+    tagline: 'Lahor: zrak i pelud za cijelu Hrvatsku.',
   },
   systemDefault: 'Kao na telefonu',
   language: { title: 'Jezik', hr: 'Hrvatski', en: 'English' },
@@ -96,19 +96,19 @@ export const hr = {
     topic: {
       diary: {
         title: 'Vaš dnevnik',
-        text: 'Zapisi se čuvaju samo na ovom telefonu i ne ulaze u sigurnosne kopije sustava. Telefon napuštaju samo kad sami podijelite izvješće ili sigurnosnu kopiju.',
+        text: 'Unosi se čuvaju samo na ovom telefonu i ne ulaze u sigurnosne kopije sustava. Telefon napuštaju samo kad sami podijelite izvješće ili sigurnosnu kopiju.',
       },
       location: {
         title: 'Vaša lokacija',
-        text: 'Ako odaberete pronalazak grada prema lokaciji, Lahor od telefona zatraži približan položaj, pronađe najbliži grad i položaj odmah odbaci. Nikad ga ne sprema niti šalje.',
+        text: 'Ako odaberete „Koristi moju lokaciju”, Lahor od telefona zatraži približan položaj, pronađe najbliži grad i položaj odmah odbaci. Nikad ga ne sprema niti šalje.',
       },
       requests: {
         title: 'Pri učitavanju podataka',
-        text: 'Aplikacija i widgeti šalju vaš jezik, nasumičnu oznaku ove instalacije te grad ili regiju koje treba prikazati. Kao i svaki poslužitelj, naš vidi vašu IP adresu i nakratko je pamti kako bi ograničio prekomjerne zahtjeve. Ništa od toga ne bilježi u svoje zapisnike.',
+        text: 'Aplikacija i widgeti šalju vaš jezik, nasumični broj ove instalacije te grad ili regiju koje treba prikazati. Kao i svaki poslužitelj, naš vidi vašu IP adresu i nakratko je pamti kako bi ograničio prekomjerne zahtjeve. Ništa od toga ne bilježi u svoje zapisnike.',
       },
       alerts: {
         title: 'Samo ako uključite upozorenja',
-        text: 'Poslužitelj sprema oznaku instalacije, adresu telefona za obavijesti, vaš grad i regiju, razine upozorenja, tihe sate, jezik i vrijeme posljednje upotrebe upozorenja. Vaše alergene prima samo dok su uključena upozorenja za pelud.\n\nKad isključite oba upozorenja, sve se to briše čim budete povezani s internetom. Briše se i nakon godine dana neaktivnosti. Da se upozorenja ne bi ponavljala, poslužitelj njihovu vrstu i vrijeme čuva 7 dana uz oznaku instalacije.',
+        text: 'Poslužitelj sprema broj instalacije, adresu telefona za obavijesti, vaš grad i regiju, pragove, tihe sate, jezik, vrijeme posljednje upotrebe upozorenja i podatak o tome jeste li već upozoreni na trenutačno onečišćenje. Vaše alergene prima samo dok su uključena upozorenja za pelud.\n\nKad isključite oba upozorenja, sve se to briše čim Lahor bude otvoren uz internetsku vezu. Briše se i nakon godine dana neaktivnosti. Da se upozorenja ne bi ponavljala, poslužitelj njihovu vrstu i vrijeme čuva 7 dana uz broj instalacije.',
       },
       delivery: {
         title: 'Dostava obavijesti',
@@ -124,7 +124,7 @@ export const hr = {
       },
       erasure: {
         title: 'Brisanje podataka',
-        text: '„Izbriši dnevnik” na kartici Više briše sve zapise. Želite li ukloniti sve podatke, isključite upozorenja pa deinstalirajte Lahor. Dopuštenja za lokaciju i obavijesti uvijek možete povući u postavkama telefona.',
+        text: '„Izbriši dnevnik” na kartici Više briše sve unose. Želite li ukloniti sve podatke, isključite upozorenja dok ste povezani s internetom pa deinstalirajte Lahor. Dopuštenja za lokaciju i obavijesti uvijek možete povući u postavkama telefona.',
       },
     },
   },
