@@ -10,17 +10,17 @@ export const en = {
     high: 'Keep windows shut and shower after being out.',
     moderate: 'Most allergic people react. Wear sunglasses and dry laundry indoors.',
     low: 'Usually only very sensitive people react at this level.',
-    none: 'The station found none of this pollen in the air today.',
+    none: 'The station measured no pollen from these plants today.',
     noneForecast: 'None is expected, but today hasn’t been measured yet.',
   },
   summary: {
     stale: {
       title: 'No recent measurement',
-      message: 'Today’s levels may be higher than the last ones published.',
+      message: 'Today’s levels may be higher than the last known ones.',
     },
     noData: {
       title: 'No pollen data today',
-      message: 'The station hasn’t published today’s levels. There may still be pollen in the air.',
+      message: 'Today’s levels aren’t available yet. There may still be pollen in the air.',
     },
     notReported: {
       title: 'Not reported',
@@ -90,7 +90,7 @@ export const en = {
     outdatedRegions: 'No recent measurement: {{names}}.',
     empty: {
       title: 'Nothing reported this week',
-      message: 'No levels have been published since Monday. There may still be pollen in the air.',
+      message: 'No levels are available since Monday. There may still be pollen in the air.',
     },
     footnote:
       'The counts show how often each plant reached its highest level, which decides ties. Outlined bars are forecasts.',

@@ -10,17 +10,17 @@ export const hr = {
     high: 'Držite prozore zatvorenima i istuširajte se nakon boravka vani.',
     moderate: 'Većina alergičnih osoba ima tegobe. Nosite sunčane naočale, a rublje sušite unutra.',
     low: 'Pri ovoj razini tegobe obično imaju samo vrlo osjetljive osobe.',
-    none: 'Postaja danas nije zabilježila ovu pelud u zraku.',
+    none: 'Postaja danas nije zabilježila pelud ovih biljaka.',
     noneForecast: 'Pelud se ne očekuje, ali današnjeg mjerenja još nema.',
   },
   summary: {
     stale: {
       title: 'Nema novijeg mjerenja',
-      message: 'Današnje razine mogu biti više od posljednjih objavljenih.',
+      message: 'Današnje razine mogu biti više od posljednjih poznatih.',
     },
     noData: {
       title: 'Danas nema podataka o peludi',
-      message: 'Postaja nije objavila današnje razine. Peludi ipak može biti u zraku.',
+      message: 'Današnje razine još nisu dostupne. Peludi ipak može biti u zraku.',
     },
     notReported: {
       title: 'Nije objavljeno',
@@ -94,7 +94,7 @@ export const hr = {
     outdatedRegions: 'Bez novijeg mjerenja: {{names}}.',
     empty: {
       title: 'Ovaj tjedan nema podataka',
-      message: 'Od ponedjeljka nije objavljena nijedna razina. Peludi ipak može biti u zraku.',
+      message: 'Od ponedjeljka nema dostupnih mjerenja. Peludi ipak može biti u zraku.',
     },
     footnote:
       'Brojevi pokazuju koliko je često biljka dosegnula svoju najvišu razinu, što odlučuje pri izjednačenju. Obrubljeni stupci označuju prognozu.',

@@ -6,13 +6,14 @@ import type { Allergen } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { HeroCard } from '@/components/HeroCard';
 import { useFormatter } from '@/i18n/formatter';
+import type { Palette, Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { getPollenLevelName } from '../pollen-level';
 import type { PollenSummary } from './pollen-summary';
 import { PollenGrain } from './PollenGrain';
-import { useCompactLayout } from './use-compact-layout';
 
 interface SummaryText {
   title: string;
@@ -56,6 +57,17 @@ function useSummaryText(summary: PollenSummary): SummaryText {
   }
 }
 
+function getSummaryTone(summary: PollenSummary, palette: Palette): Tone {
+  if (summary.kind === 'level') return palette.pollen[getPollenLevelName(summary.level)];
+  if (summary.kind !== 'offSeason') return palette.neutral;
+  return {
+    ...palette.neutral,
+    fill: palette.primary,
+    tint: palette.tonal,
+    onTint: palette.primary,
+  };
+}
+
 interface PollenHeroProps {
   summary: PollenSummary;
   isFollowing: boolean;
@@ -64,17 +76,20 @@ interface PollenHeroProps {
 export function PollenHero({ summary, isFollowing }: PollenHeroProps): ReactElement {
   const { t } = useTranslation('pollen');
   const palette = usePalette();
-  const isCompact = useCompactLayout();
+  const isCompact = useIsCompact();
   const { title, allergenNames, message } = useSummaryText(summary);
 
   const hasLevel = summary.kind === 'level';
-  const tone = hasLevel ? palette.pollen[getPollenLevelName(summary.level)] : palette.neutral;
-  const generalScope = hasLevel && summary.level > 0 ? 'strongest' : 'all';
-  const scope = t(`scope.${isFollowing ? 'followed' : generalScope}`);
+  const tone = getSummaryTone(summary, palette);
+  const generalScopeKey = hasLevel && summary.level > 0 ? 'strongest' : 'all';
+  const scopeKey = isFollowing ? 'followed' : generalScopeKey;
+  const scope = t(`scope.${scopeKey}`);
   const levelVariant = isCompact ? 'title' : 'hero';
   const advice = (
     <View>
-      {allergenNames ? <AppText weight="semibold">{allergenNames}</AppText> : null}
+      {allergenNames && scopeKey !== 'all' ? (
+        <AppText weight="semibold">{allergenNames}</AppText>
+      ) : null}
       <AppText>{message}</AppText>
     </View>
   );

@@ -7,12 +7,12 @@ import { AppText } from '@/components/AppText';
 import { ListCard } from '@/components/ListCard';
 import { useFormatter } from '@/i18n/formatter';
 import { spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { getPollenLevelName } from '../pollen-level';
 import { formatMonthRanges } from '../season-months';
 import type { PollenColumn, PollenRow } from './pollen-table';
 import { MAX_COLUMN_FONT_SCALE, PollenLevelCell } from './PollenLevelCell';
-import { useCompactLayout } from './use-compact-layout';
 
 interface TableProps {
   columns: readonly PollenColumn[];
@@ -31,7 +31,7 @@ export function PollenTableSection({
   rows,
   ...tableProps
 }: PollenTableSectionProps): ReactElement | null {
-  const isCompact = useCompactLayout();
+  const isCompact = useIsCompact();
   const layout = isCompact ? compactLayout : regularLayout;
   if (rows.length === 0) return null;
 
@@ -86,7 +86,7 @@ function TableRow({
 }: TableProps & { row: PollenRow }): ReactElement {
   const { t } = useTranslation(['pollen', 'common']);
   const { formatDate, formatMonth } = useFormatter();
-  const layout = useCompactLayout() ? compactLayout : regularLayout;
+  const layout = useIsCompact() ? compactLayout : regularLayout;
 
   const isReported = levels.some(Boolean);
   const months = formatMonthRanges(allergen.season[climate].seasonMonths, formatMonth);
@@ -110,7 +110,9 @@ function TableRow({
       style={[layout.row, styles.row]}
     >
       <View style={layout.name}>
-        <AppText variant="label">{allergen.name}</AppText>
+        <AppText variant="label" style={styles.allergenName}>
+          {allergen.name}
+        </AppText>
         <AppText variant="caption" secondary>
           {allergen.latinName}
         </AppText>
@@ -146,6 +148,7 @@ const styles = StyleSheet.create({
   title: { marginLeft: -CARD_INSET },
   row: { paddingVertical: spacing.md },
   columns: { flexDirection: 'row', gap: 6 },
+  allergenName: { marginRight: spacing.xs },
   column: { flex: 1 },
   cell: { gap: 6 },
 });
