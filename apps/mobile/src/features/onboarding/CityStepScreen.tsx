@@ -12,7 +12,7 @@ export function CityStepScreen(): ReactElement {
   const { t } = useTranslation('onboarding');
   const { failure } = useLocalSearchParams();
   return (
-    <ScreenLayout title={t('pickCity')} subtitle={t('step', { number: 1 })} scrollable={false}>
+    <ScreenLayout title={t('cityListTitle')} subtitle={t('step', { number: 1 })} scrollable={false}>
       <CityList
         locationResult={isLocationFailure(failure) ? { status: failure } : undefined}
         onSelect={confirmCity}

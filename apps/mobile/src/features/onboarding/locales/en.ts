@@ -7,6 +7,7 @@ export const en = {
   },
   step: 'Step {{number}} of 2',
   pickCity: 'Pick a city',
+  cityListTitle: 'Pick your city',
   nearest: {
     title: 'Is this your city?',
     label: 'Nearest to you',

@@ -7,6 +7,7 @@ export const hr = {
   },
   step: 'Korak {{number}} od 2',
   pickCity: 'Odaberi grad',
+  cityListTitle: 'Odaberite grad',
   nearest: {
     title: 'Je li ovo vaš grad?',
     label: 'Vama najbliže',

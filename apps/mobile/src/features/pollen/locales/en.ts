@@ -35,7 +35,7 @@ export const en = {
       message: 'The season usually starts in {{month}}. Warm weather can bring it forward.',
     },
   },
-  shortcut: { allergens: 'Allergens', map: 'Map' },
+  shortcut: { allergens: 'Allergens', map: 'Map', week: 'This week' },
   invitation: { title: 'Choose your allergens', message: 'See them first, with advice for you.' },
   following: 'Following',
   otherPlants: 'Other plants',

@@ -59,7 +59,7 @@ export function PollenReport({ region, allergens, refresh }: PollenReportProps):
         shortcuts={[
           { label: t('shortcut.allergens'), icon: 'options-outline', href: '/allergens' },
           { label: t('shortcut.map'), icon: 'map-outline', href: '/pollen-map' },
-          { label: t('week.title'), icon: 'podium-outline', href: '/pollen-week' },
+          { label: t('shortcut.week'), icon: 'podium-outline', href: '/pollen-week' },
         ]}
       />
       {!isFollowing && (
