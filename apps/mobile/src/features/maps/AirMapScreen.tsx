@@ -15,13 +15,13 @@ import {
   getCityReading,
   listMonitoredCities,
 } from '@/features/ranking/monitored-cities';
+import { FreshnessBanner } from '@/features/status/FreshnessBanner';
 import { useFormatter } from '@/i18n/formatter';
 import { usePalette } from '@/theme/theme';
 import { useNow } from '@/time/use-now';
 
 import { createAirMarkers } from './air-markers';
 import { AirMapPanel } from './AirMapPanel';
-import { MapBanner } from './MapBanner';
 import { MapLayout, MapSkeleton } from './MapLayout';
 
 export function AirMapScreen(): ReactElement {
@@ -44,12 +44,10 @@ export function AirMapScreen(): ReactElement {
       onSelect: (cityId: string): void => router.push(`/city/${cityId}`),
     };
     return (
-      <>
-        <MapBanner feed="air" query={air} isStale={areAllReadingsStale(air.data, now)} />
-        <MapLayout map={map}>
-          <AirMapPanel myCityReading={myCity && getCityReading(myCity, air.data, now)} />
-        </MapLayout>
-      </>
+      <MapLayout map={map}>
+        <FreshnessBanner feed="air" query={air} isStale={areAllReadingsStale(air.data, now)} />
+        <AirMapPanel myCityReading={myCity && getCityReading(myCity, air.data, now)} />
+      </MapLayout>
     );
   }
 

@@ -9,11 +9,11 @@ import { citiesQuery } from '@/features/cities/city-queries';
 import { isPollenStale } from '@/features/pollen/pollen-freshness';
 import { nationalPollenQuery } from '@/features/pollen/pollen-queries';
 import { usePollenCatalog } from '@/features/pollen/use-pollen-catalog';
+import { FreshnessBanner } from '@/features/status/FreshnessBanner';
 import { usePalette } from '@/theme/theme';
 import { useNow } from '@/time/use-now';
 import { getZagrebDate } from '@/time/zagreb-time';
 
-import { MapBanner } from './MapBanner';
 import { MapLayout, MapSkeleton } from './MapLayout';
 import { MapLegend } from './MapLegend';
 import { createShadedRegion, createStationMarkers, describePollenLevel } from './pollen-overlays';
@@ -47,24 +47,22 @@ function PollenMapContent(): ReactElement {
   };
 
   return (
-    <>
-      <MapBanner feed="pollen" query={levels} isStale={isFeedStale} />
-      <MapLayout map={map}>
-        <MapLegend
-          layout="inline"
-          items={LEGEND_LEVELS.map((level) => describePollenLevel(level, palette, t))}
-          footnote={hasForecast ? t('pollen.forecastOnly') : undefined}
+    <MapLayout map={map}>
+      <FreshnessBanner feed="pollen" query={levels} isStale={isFeedStale} />
+      <MapLegend
+        layout="inline"
+        items={LEGEND_LEVELS.map((level) => describePollenLevel(level, palette, t))}
+        footnote={hasForecast ? t('pollen.forecastOnly') : undefined}
+      />
+      {selection && (
+        <RegionDetails
+          summary={selection}
+          allergens={catalog.allergens}
+          today={getZagrebDate(now)}
+          isFeedStale={isFeedStale}
         />
-        {selection && (
-          <RegionDetails
-            summary={selection}
-            allergens={catalog.allergens}
-            today={getZagrebDate(now)}
-            isFeedStale={isFeedStale}
-          />
-        )}
-      </MapLayout>
-    </>
+      )}
+    </MapLayout>
   );
 }
 

@@ -70,23 +70,23 @@ export function RankingScreen(): ReactElement {
 
   return (
     <ScreenLayout title={t('title')} subtitle={t('subtitle')} scrollable={false}>
-      <View style={styles.controls}>
-        <FreshnessBanner feed="air" query={air} isStale={areAllReadingsStale(readings, now)} />
-        <SegmentedPicker
-          label={t('order.label')}
-          options={RANKING_ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
-          value={order}
-          onChange={setOrder}
-        />
-      </View>
       <SectionList
-        // A new order starts at the top of the list.
-        key={order}
         {...scrollProps}
         sections={readings.length > 0 ? rankCities(monitoredCities, order) : []}
         keyExtractor={(entry) => entry.city.id}
         initialNumToRender={VISIBLE_ROW_COUNT}
         stickySectionHeadersEnabled={false}
+        ListHeaderComponent={
+          <View style={styles.controls}>
+            <FreshnessBanner feed="air" query={air} isStale={areAllReadingsStale(readings, now)} />
+            <SegmentedPicker
+              label={t('order.label')}
+              options={RANKING_ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
+              value={order}
+              onChange={setOrder}
+            />
+          </View>
+        }
         ListEmptyComponent={renderPlaceholder()}
         renderSectionHeader={({ section }) => <SectionHeader status={section.key} />}
         renderItem={({ item, index, section }) => (
@@ -100,6 +100,6 @@ export function RankingScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  controls: { gap: spacing.md, paddingBottom: spacing.md },
   sectionHeader: { paddingTop: spacing.gutter, paddingBottom: spacing.sm },
 });

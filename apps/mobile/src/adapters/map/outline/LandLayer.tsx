@@ -12,18 +12,23 @@ import type { Size } from './projection';
 
 interface RegionShapeProps {
   region: MapRegion;
-  scale: number;
+  strokeScale: number;
   isHighlighted?: boolean;
 }
 
-function RegionShape({ region, scale, isHighlighted }: RegionShapeProps): ReactElement {
+function RegionShape({ region, strokeScale, isHighlighted }: RegionShapeProps): ReactElement {
   const palette = usePalette();
   const shape = { d: getPathData(region.polygon), fill: region.fill ?? palette.card };
 
-  if (isHighlighted) return <Path {...shape} stroke={palette.text} strokeWidth={1.75 / scale} />;
+  if (isHighlighted)
+    return <Path {...shape} stroke={palette.text} strokeWidth={1.75 / strokeScale} />;
   if (region.fill) return <Path {...shape} fillOpacity={0.8} stroke={palette.card} />;
   return (
-    <Path {...shape} stroke={palette.controlBorder} strokeDasharray={[3 / scale, 3 / scale]} />
+    <Path
+      {...shape}
+      stroke={palette.controlBorder}
+      strokeDasharray={[3 / strokeScale, 3 / strokeScale]}
+    />
   );
 }
 
@@ -32,6 +37,8 @@ interface LandLayerProps extends Pick<MapViewProps, 'regions' | 'highlightedId'>
   camera: Camera;
   /** The camera of the parent view's coordinate space. */
   parentCamera: Camera;
+  /** The camera scale at which strokes have their nominal width. */
+  strokeScale: number;
 }
 
 /** Draws what `camera` sees. Android rasterises an SVG at its layout size, so that is `viewport`. */
@@ -39,6 +46,7 @@ export function LandLayer({
   viewport,
   camera,
   parentCamera,
+  strokeScale,
   regions = [],
   highlightedId,
 }: LandLayerProps): ReactElement {
@@ -52,7 +60,7 @@ export function LandLayer({
       <Svg {...viewport}>
         <G
           transform={`translate(${offsetX} ${offsetY}) scale(${scale})`}
-          strokeWidth={0.8 / scale}
+          strokeWidth={0.8 / strokeScale}
           strokeLinejoin="round"
         >
           <Path
@@ -66,10 +74,10 @@ export function LandLayer({
             stroke={colors.croatiaBorder}
           />
           {regions.map((region) => (
-            <RegionShape key={region.id} region={region} scale={scale} />
+            <RegionShape key={region.id} region={region} strokeScale={strokeScale} />
           ))}
           {highlightedRegion && (
-            <RegionShape region={highlightedRegion} scale={scale} isHighlighted />
+            <RegionShape region={highlightedRegion} strokeScale={strokeScale} isHighlighted />
           )}
         </G>
       </Svg>

@@ -42,7 +42,13 @@ export function OutlineCanvas({
   }));
   const center = getViewportCenter(viewport);
   const labelFrames = layOutLabels(markers, settledCamera, viewport);
-  const layerProps = { viewport, regions, highlightedId, parentCamera: initialCamera };
+  const layerProps = {
+    viewport,
+    regions,
+    highlightedId,
+    parentCamera: initialCamera,
+    strokeScale: settledCamera.scale,
+  };
 
   function selectAtPoint(point: Point): void {
     const id = findTappedId(point, liveCamera.get(), { markers, regions });

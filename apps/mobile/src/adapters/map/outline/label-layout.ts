@@ -8,6 +8,8 @@ const CHARACTER_WIDTH = 6.4;
 const LABEL_PADDING = 5;
 const MAX_LABEL_SHIFT = 8;
 const MARKER_RADIUS = MARKER_SIZE / 2;
+/** Glyphs do not reach the edge of their frame, so the frame may overlap a marker's ring. */
+const MAX_MARKER_OVERLAP = 2;
 /** A marker this close to an earlier one has its digit covered, and joins that marker's cluster. */
 const CLUSTER_DISTANCE = 21;
 
@@ -59,7 +61,7 @@ function overlapsFrame(first: Rectangle, second: Rectangle): boolean {
 function overlapsMarker({ x, y, width, height }: Rectangle, center: Point): boolean {
   const distanceX = Math.max(x - center.x, 0, center.x - x - width);
   const distanceY = Math.max(y - center.y, 0, center.y - y - height);
-  return Math.hypot(distanceX, distanceY) < MARKER_RADIUS;
+  return Math.hypot(distanceX, distanceY) < MARKER_RADIUS - MAX_MARKER_OVERLAP;
 }
 
 function isInsideViewport({ x, y, width, height }: Rectangle, viewport: Size): boolean {
