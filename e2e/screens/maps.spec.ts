@@ -10,7 +10,8 @@ import { zoomTowardsMarker } from '../support/outline-map';
 const HOUR_MS = 3_600_000;
 const POLLEN_PREFERENCES = { cityId: 'osijek', followedAllergenIds: ['ragweed', 'birch'] };
 
-const waitForMap = ({ page, text }) => page.getByLabel(text.maps.zoom.in).waitFor();
+const waitForMap = ({ page }) =>
+  page.getByTestId('outline-map').getByText('Split').first().waitFor();
 const waitForRanking = ({ page }) => page.getByTestId('ranking-row').nth(28).waitFor();
 
 const SCREENS = [

@@ -6,8 +6,8 @@ import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { ListRow } from '@/components/ListRow';
-import { AirBadge } from '@/features/air/AirBadge';
 import { BANDS, getEaqi } from '@/features/air/bands';
+import { CityBadge } from '@/features/ranking/CityBadge';
 import type { CityReading } from '@/features/ranking/monitored-cities';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -28,7 +28,8 @@ export function AirMapPanel({
       colors: palette.air[band],
       label: t(`common:band.${band}`),
     })),
-    { text: '–', colors: palette.neutral, label: t('air.noIndex') },
+    { text: '', colors: palette.neutral, label: t('common:outOfDate') },
+    { text: '–', colors: palette.neutral, label: t('air.noReading') },
   ];
 
   return (
@@ -38,12 +39,7 @@ export function AirMapPanel({
           <ListRow
             title={myCityReading.city.name}
             subtitle={[t('common:myCity'), ...describeCityReading(myCityReading, t)].join(' · ')}
-            leading={
-              <AirBadge
-                index={myCityReading.status === 'fresh' ? myCityReading.reading : undefined}
-                size={40}
-              />
-            }
+            leading={<CityBadge cityReading={myCityReading} size={40} />}
             onPress={() => router.push(`/city/${myCityReading.city.id}`)}
           />
           <Divider bold />

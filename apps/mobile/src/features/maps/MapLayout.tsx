@@ -1,9 +1,9 @@
-import { Stack } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapViewProps } from '@/adapters/map/map-view';
+import { OutlineMapView } from '@/adapters/map/OutlineMapView';
 import { useServices } from '@/adapters/services';
 import { LoadingView, SkeletonBox } from '@/components/LoadingView';
 import { usePalette } from '@/theme/theme';
@@ -12,11 +12,9 @@ import { cornerRadius, spacing } from '@/theme/tokens';
 const PANEL_OVERLAP = cornerRadius.hero;
 /** Croatia is about as tall as it is wide, so the panel makes better use of any further height. */
 const MAX_MAP_HEIGHT_PER_WIDTH = 1.3;
-/** From iOS 26 a swipe anywhere navigates back by default, which competes with panning the map. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface MapLayoutProps extends PropsWithChildren {
-  /** Undefined leaves the map's area blank. */
+  /** Undefined shows the outline without data. */
   map?: Omit<MapViewProps, 'bottomInset'>;
 }
 
@@ -28,9 +26,12 @@ export function MapLayout({ map, children }: MapLayoutProps): ReactElement {
   const maxHeight = useWindowDimensions().width * MAX_MAP_HEIGHT_PER_WIDTH;
   return (
     <>
-      <Stack.Screen options={SCREEN_OPTIONS} />
-      <View style={[styles.map, { maxHeight, backgroundColor: palette.neutral.tint }]}>
-        {map && <MapView {...map} bottomInset={PANEL_OVERLAP} />}
+      <View style={[styles.map, { maxHeight }]}>
+        {map ? (
+          <MapView {...map} bottomInset={PANEL_OVERLAP} />
+        ) : (
+          <OutlineMapView markers={[]} bottomInset={PANEL_OVERLAP} onSelect={() => undefined} />
+        )}
       </View>
       <View style={[styles.panel, { backgroundColor: palette.card, borderColor: palette.divider }]}>
         <ScrollView

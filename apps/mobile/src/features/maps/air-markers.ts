@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { MapMarker } from '@/adapters/map/map-view';
+import { getBandTone } from '@/features/air/bands';
 import type { CityReading } from '@/features/ranking/monitored-cities';
 import type { Palette } from '@/theme/palette';
 import { formatZagrebTime } from '@/time/zagreb-time';
@@ -13,10 +14,9 @@ type Translate = TFunction<['maps', 'common']>;
 export function describeCityReading(cityReading: CityReading, t: Translate): string[] {
   if (!cityReading.city.monitored) return [t('air.noStation')];
   if (cityReading.status === 'missing') return [t('common:noCurrentReading')];
-  if (cityReading.status === 'stale') return [t('common:outOfDate')];
 
   const { band, time, partial } = cityReading.reading;
-  const summary = t('air.measuredAt', {
+  const summary = t(`air.summary.${cityReading.status}`, {
     band: t(`common:band.${band}`),
     time: formatZagrebTime(time),
   });
@@ -27,9 +27,12 @@ function getAppearance(
   cityReading: CityReading,
   palette: Palette,
 ): Pick<MapMarker, 'text' | 'colors'> {
-  if (cityReading.status !== 'fresh') return { text: '–', colors: palette.neutral };
+  if (cityReading.status === 'missing') return { text: '–', colors: palette.neutral };
   const { eaqi, band, partial } = cityReading.reading;
-  return { text: `${eaqi}${partial ? FOOTNOTE_MARK : ''}`, colors: palette.air[band] };
+  return {
+    text: `${eaqi}${partial ? FOOTNOTE_MARK : ''}`,
+    colors: getBandTone(palette, band, cityReading.status === 'stale'),
+  };
 }
 
 /** Returns a marker for each of `cities`, the largest city first. */

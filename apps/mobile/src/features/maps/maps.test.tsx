@@ -54,10 +54,11 @@ describe('air map', () => {
     expect(screen.getByText('* Particles not measured')).toBeOnTheScreen();
   });
 
-  it('draws a stale reading grey and without its digit', async () => {
+  it('draws a stale reading grey and calls it out of date', async () => {
     mockResponse('/air/current', [createReading({ time: '2026-08-28T04:00:00Z' })]);
     await renderMap('/air-map');
-    expect(getMarker('Zagreb')).toHaveTextContent('–');
+    expect(getMarker('Zagreb')).toHaveTextContent('2');
+    expect(getMarker('Zagreb')).toHaveAccessibleName('Zagreb, Out of date (Fair)');
     expect(getMarkerFill('Zagreb')).toBe(lightPalette.neutral.fill);
   });
 

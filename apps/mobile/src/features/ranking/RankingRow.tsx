@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LevelTag } from '@/components/LevelTag';
 import { PressableView } from '@/components/PressableView';
-import { AirBadge } from '@/features/air/AirBadge';
 import { joinPhrases, useAirText } from '@/features/air/air-text';
 import { POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
 import { usePreferences } from '@/store/preferences';
@@ -14,6 +13,7 @@ import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
 import type { RankingEntry } from './city-ranking';
+import { CityBadge } from './CityBadge';
 
 function useDetailLines(entry: RankingEntry, now: number): string[] {
   const { t } = useTranslation(['ranking', 'common']);
@@ -21,16 +21,13 @@ function useDetailLines(entry: RankingEntry, now: number): string[] {
   if (entry.status === 'missing') return [t('notReporting')];
 
   const { time, pollutants, mainPollutant, partial } = entry.reading;
-  if (entry.status === 'stale') {
-    return [t('lastMeasured', { timestamp: formatTimestamp(time, now) })];
-  }
-
-  const lines = [];
   const pollutant = pollutants[mainPollutant];
-  if (pollutant)
-    lines.push(
-      joinPhrases([POLLUTANT_SYMBOLS[mainPollutant], formatConcentration(pollutant.value)]),
-    );
+  const lines = [];
+  if (entry.status === 'stale') {
+    lines.push(t('lastMeasured', { timestamp: formatTimestamp(time, now) }));
+  } else if (pollutant) {
+    lines.push(`${POLLUTANT_SYMBOLS[mainPollutant]} · ${formatConcentration(pollutant.value)}`);
+  }
   if (partial) lines.push(t('common:particlesNotMeasured'));
   return lines;
 }
@@ -85,7 +82,7 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
         ))}
       </View>
       {hasBandColumn && bandLabel}
-      <AirBadge index={freshReading} />
+      <CityBadge cityReading={entry} size={32} />
     </PressableView>
   );
 }

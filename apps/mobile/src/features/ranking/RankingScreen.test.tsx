@@ -36,7 +36,7 @@ it('says that a partial index has no particles', async () => {
   expect(getRow('Varaždin')).toHaveTextContent(/Particles not measured/);
 });
 
-it('withdraws an index that turns stale while the screen is open', async () => {
+it('removes the rank of a city that turns stale while the screen is open', async () => {
   await renderApp({ url, now: '2026-08-28T09:00:00Z' });
   expect(getRow('Osijek')).toHaveTextContent(/Poor/);
 

@@ -9,13 +9,13 @@ import { AppText } from '@/components/AppText';
 import { EmptyView } from '@/components/EmptyView';
 import { ErrorView } from '@/components/ErrorView';
 import { ListCardCell } from '@/components/ListCard';
-import { LoadingView, SkeletonRows } from '@/components/LoadingView';
+import { LoadingView, SkeletonBox, SkeletonRows } from '@/components/LoadingView';
 import { ScreenLayout, useScrollProps } from '@/components/ScreenLayout';
 import { SegmentedPicker } from '@/components/SegmentedPicker';
 import { currentAirQuery } from '@/features/air/air-queries';
 import { citiesQuery } from '@/features/cities/city-queries';
 import { FreshnessBanner } from '@/features/status/FreshnessBanner';
-import { spacing } from '@/theme/tokens';
+import { cornerRadius, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useNow } from '@/time/use-now';
 
 import { rankCities, RANKING_ORDERS, type RankingOrder, type RankingSection } from './city-ranking';
@@ -44,12 +44,15 @@ export function RankingScreen(): ReactElement {
   const scrollProps = useScrollProps({ refresh });
   const readings = air.data ?? [];
   const monitoredCities = listMonitoredCities(cities.data ?? [], readings, now);
+  const sections = readings.length > 0 ? rankCities(monitoredCities, order) : [];
+  const hasRankedCities = sections.some((section) => section.key === 'fresh');
 
   function renderPlaceholder(): ReactElement {
     if (hasLoadFailed(cities, air)) return <ErrorView refresh={refresh} />;
     if (!cities.data || !air.data) {
       return (
         <LoadingView>
+          <SkeletonBox height={MIN_TOUCH_SIZE} borderRadius={cornerRadius.button} />
           <SkeletonRows rowCount={VISIBLE_ROW_COUNT} />
         </LoadingView>
       );
@@ -72,19 +75,21 @@ export function RankingScreen(): ReactElement {
     <ScreenLayout title={t('title')} subtitle={t('subtitle')} scrollable={false}>
       <SectionList
         {...scrollProps}
-        sections={readings.length > 0 ? rankCities(monitoredCities, order) : []}
+        sections={sections}
         keyExtractor={(entry) => entry.city.id}
         initialNumToRender={VISIBLE_ROW_COUNT}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={
           <View style={styles.controls}>
             <FreshnessBanner feed="air" query={air} isStale={areAllReadingsStale(readings, now)} />
-            <SegmentedPicker
-              label={t('order.label')}
-              options={RANKING_ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
-              value={order}
-              onChange={setOrder}
-            />
+            {hasRankedCities && (
+              <SegmentedPicker
+                label={t('order.label')}
+                options={RANKING_ORDERS.map((value) => ({ value, label: t(`order.${value}`) }))}
+                value={order}
+                onChange={setOrder}
+              />
+            )}
           </View>
         }
         ListEmptyComponent={renderPlaceholder()}

@@ -3,9 +3,9 @@ export const en = {
   air: {
     title: 'Air map',
     showList: 'Show as a list',
-    measuredAt: '{{band}} at {{time}}',
+    summary: { fresh: '{{band}} at {{time}}', stale: 'Out of date ({{band}})' },
     noStation: 'No monitoring station',
-    noIndex: 'Out of date or no reading',
+    noReading: 'No reading',
   },
   pollen: {
     title: 'Pollen map',

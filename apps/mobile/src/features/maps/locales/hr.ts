@@ -3,9 +3,9 @@ export const hr = {
   air: {
     title: 'Karta zraka',
     showList: 'Prikaži kao popis',
-    measuredAt: '{{band}} u {{time}}',
+    summary: { fresh: '{{band}} u {{time}}', stale: 'Zastarjelo ({{band}})' },
     noStation: 'Nema mjerne postaje',
-    noIndex: 'Zastarjelo ili bez mjerenja',
+    noReading: 'Nema mjerenja',
   },
   pollen: {
     title: 'Karta peludi',
