@@ -22,6 +22,8 @@ const resolveOutput = (filePath) => path.join(outputDirectory, filePath);
 const readOutput = (filePath) =>
   readFileSync(resolveOutput(filePath), 'utf8').replace(/>\s+</g, '><');
 const readManifest = () => readOutput(`${ANDROID_MAIN}/AndroidManifest.xml`);
+const readProvider = (name) =>
+  readOutput(`${ANDROID_MAIN}/res/xml/widgetprovider_${name.toLowerCase()}.xml`);
 const readInfoPlist = () => readOutput('ios/Lahor/Info.plist');
 const listMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
 
@@ -61,8 +63,7 @@ describe('Android project', () => {
   });
 
   it.each(WIDGET_NAMES)('updates %s at a period above the fetch limit', (name) => {
-    const provider = readOutput(`${ANDROID_MAIN}/res/xml/widgetprovider_${name.toLowerCase()}.xml`);
-    const [periodMs] = listMatches(provider, /updatePeriodMillis="(\d+)"/g);
+    const [periodMs] = listMatches(readProvider(name), /updatePeriodMillis="(\d+)"/g);
     expect(Number(periodMs)).toBeGreaterThan(MIN_FETCH_INTERVAL_MINUTES * 60_000);
   });
 
@@ -71,6 +72,13 @@ describe('Android project', () => {
     ['values-b+hr', 'Kvaliteta zraka'],
   ])('has the widget picker text in %s', (directory, expectedLabel) => {
     expect(readOutput(`${ANDROID_MAIN}/res/${directory}/strings.xml`)).toContain(expectedLabel);
+  });
+
+  it.each(WIDGET_NAMES)('has the picker preview of %s in both languages', (name) => {
+    const [drawableName] = listMatches(readProvider(name), /previewImage="@drawable\/(\w+)"/g);
+    const hasPreview = (directory) =>
+      existsSync(resolveOutput(`${ANDROID_MAIN}/res/${directory}/${drawableName}.png`));
+    expect(['drawable', 'drawable-b+hr'].map(hasPreview)).toEqual([true, true]);
   });
 
   it('disables backup and references the extraction rules', () => {

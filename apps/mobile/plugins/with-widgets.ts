@@ -1,4 +1,13 @@
-import { AndroidConfig, withPlugins, withStringsXml, type ConfigPlugin } from 'expo/config-plugins';
+import { copyFile, mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import {
+  AndroidConfig,
+  withDangerousMod,
+  withPlugins,
+  withStringsXml,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import type { Widget } from 'react-native-android-widget';
 
 import { android as pickerText } from '../locales/en.json';
@@ -15,7 +24,7 @@ const androidWidgets = WIDGETS.map(({ name, id }): Widget => ({
   name,
   label: `@string/${id}_widget_label`,
   description: `@string/${id}_widget_description`,
-  previewImage: `./assets/${id}-widget-preview.png`,
+  previewImage: `./assets/${id}-widget-preview-en.png`,
   minWidth: '110dp',
   minHeight: '110dp',
   targetCellWidth: 2,
@@ -41,10 +50,29 @@ const withDefaultPickerText: ConfigPlugin = (config) =>
     return mod;
   });
 
+/** Overrides, for Croatian, the drawables that the library creates from `previewImage`. */
+const withCroatianPreviews: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      const { projectRoot, platformProjectRoot } = mod.modRequest;
+      const outputDirectory = path.join(platformProjectRoot, 'app/src/main/res/drawable-b+hr');
+      await mkdir(outputDirectory, { recursive: true });
+      for (const { name, id } of WIDGETS) {
+        await copyFile(
+          path.join(projectRoot, `assets/${id}-widget-preview-hr.png`),
+          path.join(outputDirectory, `${name.toLowerCase()}_preview.png`),
+        );
+      }
+      return mod;
+    },
+  ]);
+
 /** Declares the air and pollen widgets on both platforms. */
 const withWidgets: ConfigPlugin = (config) =>
   withPlugins(config, [
     withDefaultPickerText,
+    withCroatianPreviews,
     [
       'react-native-android-widget',
       {

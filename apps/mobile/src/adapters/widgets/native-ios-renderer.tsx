@@ -38,7 +38,7 @@ export function renderIosWidget(
   // A tinted or clear home screen keeps only each colour's opacity.
   const isMonochrome = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
 
-  function getStackModifiers(stack: StackNode): ViewModifier[] {
+  function getStackModifiers(stack: StackNode, isInRow: boolean): ViewModifier[] {
     const alignment = stack.centered ? 'center' : 'leading';
     const modifiers = [
       padding({ horizontal: stack.paddingHorizontal, vertical: stack.paddingVertical }),
@@ -56,11 +56,12 @@ export function renderIosWidget(
         background(color, shapes.roundedRectangle({ cornerRadius: stack.cornerRadius })),
       );
     }
-    if (stack.width === 'fill') modifiers.push(layoutPriority(-1));
+    // Its siblings get their full width first.
+    if (isInRow && stack.width === 'fill') modifiers.push(layoutPriority(-1));
     return modifiers;
   }
 
-  function renderNode(node: WidgetNode, key: number): ReactElement {
+  function renderNode(node: WidgetNode, key: number, isInRow: boolean): ReactElement {
     if (node.type === 'spacer') return <Spacer key={key} minLength={0} />;
     if (node.type === 'icon') {
       const symbolName = node.name === 'cloud-outline' ? 'cloud' : 'camera.macro';
@@ -79,9 +80,11 @@ export function renderIosWidget(
         </Text>
       );
     }
-    const children = node.children.map(renderNode);
+    const children = node.children.map((child, index) =>
+      renderNode(child, index, node.type === 'row'),
+    );
     return node.type === 'row' ? (
-      <HStack key={key} spacing={node.gap} modifiers={getStackModifiers(node)}>
+      <HStack key={key} spacing={node.gap} modifiers={getStackModifiers(node, isInRow)}>
         {children}
       </HStack>
     ) : (
@@ -89,7 +92,7 @@ export function renderIosWidget(
         key={key}
         alignment={node.centered ? 'center' : 'leading'}
         spacing={node.gap}
-        modifiers={getStackModifiers(node)}
+        modifiers={getStackModifiers(node, isInRow)}
       >
         {children}
       </VStack>
@@ -120,5 +123,5 @@ export function renderIosWidget(
     accessibilityElement('ignore'),
     accessibilityLabel(layout.accessibilityLabel),
   ];
-  return <VStack modifiers={modifiers}>{renderNode(root, 0)}</VStack>;
+  return <VStack modifiers={modifiers}>{renderNode(root, 0, false)}</VStack>;
 }

@@ -11,6 +11,7 @@ import {
 } from './air-widget-content';
 import type { WidgetData } from './widget-data';
 import {
+  createCircle,
   createColumn,
   createEmptyMessage,
   createLayout,
@@ -22,34 +23,30 @@ import {
 } from './widget-nodes';
 
 function buildBadge(eaqi: number, tone: Tone, diameter: number): StackNode {
-  const getCircle = (size: number, backgroundColor: string): Partial<StackNode> => ({
-    width: size,
-    height: size,
-    cornerRadius: size / 2,
-    centered: true,
-    backgroundColor,
-  });
-  return createRow(getCircle(diameter, tone.outline), [
-    createRow(getCircle(diameter - 2, tone.fill), [createText(String(eaqi), 'digit', tone.onFill)]),
-  ]);
+  const digit = createText(String(eaqi), 'digit', tone.onFill);
+  return createCircle(diameter, tone.outline, createCircle(diameter - 2, tone.fill, digit));
 }
 
-/** The band's name moves beside the badge when further lines of text need the height. */
+/** The band's name moves beside the badge when warnings need the height. */
 function buildIndex(content: AirWidgetContent, eaqi: number, tone: Tone): StackNode {
-  const extraLineCount = content.warnings.length + (content.subtitle ? 1 : 0);
-  if (extraLineCount < 2) {
-    return createColumn({ width: 'fill', gap: 2 }, [
-      buildBadge(eaqi, tone, extraLineCount === 0 ? 46 : 40),
+  if (content.warnings.length === 0) {
+    return createColumn({ width: 'fill', gap: 3 }, [
+      buildBadge(eaqi, tone, 44),
       createText(content.status, 'band', tone.onTint),
     ]);
   }
   return createRow({ width: 'fill', gap: 8 }, [
-    buildBadge(eaqi, tone, 38),
+    buildBadge(eaqi, tone, 40),
     createColumn({ width: 'fill' }, [createText(content.status, 'title', tone.onTint, 2)]),
   ]);
 }
 
-function buildSummary(content: AirWidgetContent, tone: Tone, palette: Palette): StackNode {
+function buildSummary(
+  content: AirWidgetContent,
+  tone: Tone,
+  size: WidgetSize,
+  palette: Palette,
+): StackNode {
   const { title, subtitle, reading, status, warnings, footer } = content;
   return createColumn({ width: 'fill', height: 'fill' }, [
     createText(title, 'title', palette.text),
@@ -57,7 +54,7 @@ function buildSummary(content: AirWidgetContent, tone: Tone, palette: Palette): 
     SPACER,
     reading
       ? buildIndex(content, reading.eaqi, tone)
-      : createEmptyMessage('cloud-outline', status, palette),
+      : createEmptyMessage('cloud-outline', status, size, palette),
     SPACER,
     ...warnings.map((warning) => createText(warning, 'label', palette.text, 2)),
     createText(footer, 'caption', reading ? palette.text : palette.textSecondary),
@@ -66,12 +63,12 @@ function buildSummary(content: AirWidgetContent, tone: Tone, palette: Palette): 
 
 function buildPollutantTable(reading: AirWidgetReading, palette: Palette): StackNode {
   const rows = reading.pollutants.flatMap(({ symbol, valueText, band }) => {
-    const tone = getBandTone(palette, band, !reading.isColored);
+    const color = band && reading.isColored ? palette.air[band].outline : palette.controlBorder;
     return [
       SPACER,
       createRow({ width: 'fill' }, [
         createRow({ width: 38 }, [createText(symbol, 'label', palette.text)]),
-        createMeter(band ? getEaqi(band) : 0, BANDS.length, tone.outline),
+        createMeter(band ? getEaqi(band) : 0, BANDS.length, color),
         createRow({ width: 36 }, [SPACER, createText(valueText, 'caption', palette.text)]),
       ]),
     ];
@@ -90,8 +87,8 @@ function buildRoot(content: AirWidgetContent, size: WidgetSize, palette: Palette
   const { reading } = content;
   const tone = getBandTone(palette, reading?.band, !reading?.isColored);
   return createRoot(reading ? tone.tint : palette.card, [
-    createRow({ width: 'fill', height: 'fill' }, [
-      buildSummary(content, tone, palette),
+    createRow({ width: 'fill', height: 'fill', gap: 8 }, [
+      buildSummary(content, tone, size, palette),
       size === 'medium' && reading && buildPollutantTable(reading, palette),
     ]),
   ]);

@@ -26,30 +26,42 @@ import {
 } from './widget-nodes';
 
 const DIMMED_ALPHA_HEX = '99';
+const SINGLE_LINE_ROW_HEIGHT = 20;
+const TWO_LINE_ROW_HEIGHT = 28;
+/** A longer name does not fit on one line beside its level, except in a full-width row. */
+const MAX_SHORT_NAME_LENGTH = 10;
+
+interface RowStyle {
+  hasMeter: boolean;
+  height: number;
+}
 
 function buildLevelTag(row: PollenWidgetRow, palette: Palette): WidgetNode {
   if (row.isDimmed) return createText(row.levelLabel, 'caption', palette.textSecondary);
   const { tint, onTint } = palette.pollen[getPollenLevelName(row.level)];
-  return createRow({ height: 20, paddingHorizontal: 6, cornerRadius: 7, backgroundColor: tint }, [
+  return createRow({ height: 19, paddingHorizontal: 6, cornerRadius: 7, backgroundColor: tint }, [
     createText(row.levelLabel, 'label', onTint),
   ]);
 }
 
-function buildCells(row: PollenWidgetRow, hasMeter: boolean, palette: Palette): WidgetNode[] {
-  const name = createColumn({ width: 'fill' }, [
-    row.isDimmed
-      ? createText(row.name, 'body', palette.textSecondary)
-      : createText(row.name, 'emphasis', palette.text),
-  ]);
-  if (!hasMeter) return [name, buildLevelTag(row, palette)];
+function buildName(row: PollenWidgetRow, style: RowStyle, palette: Palette): WidgetNode {
+  const isLong = !style.hasMeter && row.name.length > MAX_SHORT_NAME_LENGTH;
+  const maxLines = isLong && style.height === TWO_LINE_ROW_HEIGHT ? 2 : 1;
+  return row.isDimmed
+    ? createText(row.name, isLong ? 'caption' : 'body', palette.textSecondary, maxLines)
+    : createText(row.name, isLong ? 'label' : 'emphasis', palette.text, maxLines);
+}
 
+function buildRow(row: PollenWidgetRow, style: RowStyle, palette: Palette): StackNode {
   const { fill } = palette.pollen[getPollenLevelName(row.level)];
   const meterColor = row.isDimmed ? fill + DIMMED_ALPHA_HEX : fill;
-  return [
-    name,
-    createRow({ width: 84 }, [createMeter(row.level, MAX_POLLEN_LEVEL, meterColor)]),
-    createRow({ width: 70 }, [SPACER, buildLevelTag(row, palette)]),
-  ];
+  const tag = buildLevelTag(row, palette);
+  return createRow({ width: 'fill', height: style.height, gap: 3 }, [
+    createColumn({ width: 'fill' }, [buildName(row, style, palette)]),
+    style.hasMeter &&
+      createRow({ width: 84 }, [createMeter(row.level, MAX_POLLEN_LEVEL, meterColor)]),
+    style.hasMeter ? createRow({ width: 70 }, [SPACER, tag]) : tag,
+  ]);
 }
 
 /** Rows beyond POLLEN_SLOT_COUNT form a second column, which takes the space of the meters. */
@@ -61,17 +73,17 @@ function buildTable(
   const columns = [rows.slice(0, POLLEN_SLOT_COUNT), rows.slice(POLLEN_SLOT_COUNT)].filter(
     (columnRows) => columnRows.length > 0,
   );
-  const hasMeter = size === 'medium' && columns.length === 1;
-  const rowHeight = note === undefined ? 25 : 21;
-  const buildRow = (row: PollenWidgetRow): StackNode =>
-    createRow({ width: 'fill', height: rowHeight, gap: 3 }, buildCells(row, hasMeter, palette));
-  const height = rowHeight * Math.min(rows.length, POLLEN_SLOT_COUNT);
-  return createRow(
-    { width: 'fill', gap: 16 },
-    columns.map((columnRows) =>
-      createColumn({ width: 'fill', height }, [...columnRows.map(buildRow), SPACER]),
-    ),
-  );
+  const style: RowStyle = {
+    hasMeter: size === 'medium' && columns.length === 1,
+    height: note === undefined ? TWO_LINE_ROW_HEIGHT : SINGLE_LINE_ROW_HEIGHT,
+  };
+  const height = style.height * Math.min(rows.length, POLLEN_SLOT_COUNT);
+  const buildColumn = (columnRows: PollenWidgetRow[]): StackNode =>
+    createColumn({ width: 'fill', height }, [
+      ...columnRows.map((row) => buildRow(row, style, palette)),
+      SPACER,
+    ]);
+  return createRow({ width: 'fill', gap: 16 }, columns.map(buildColumn));
 }
 
 function buildRoot(content: PollenWidgetContent, size: WidgetSize, palette: Palette): StackNode {
@@ -88,7 +100,7 @@ function buildRoot(content: PollenWidgetContent, size: WidgetSize, palette: Pale
     SPACER,
     hasRows
       ? buildTable({ ...content, rows }, size, palette)
-      : createEmptyMessage('flower-outline', note ?? '', palette),
+      : createEmptyMessage('flower-outline', note ?? '', size, palette),
     SPACER,
     ...warnings.map((warning) => createText(warning, 'label', palette.warning.onTint)),
     createRow({ width: 'fill' }, [

@@ -11,10 +11,10 @@ import { darkPalette, lightPalette, type Palette } from '@/theme/palette';
 
 const TEXT_STYLES = {
   digit: { size: 21, weight: 'bold' },
-  band: { size: 17, weight: 'bold' },
+  band: { size: 16, weight: 'bold' },
   title: { size: 13, weight: 'semibold' },
-  emphasis: { size: 12, weight: 'semibold' },
-  body: { size: 12, weight: 'regular' },
+  emphasis: { size: 11.5, weight: 'semibold' },
+  body: { size: 11.5, weight: 'regular' },
   label: { size: 10.5, weight: 'semibold' },
   caption: { size: 10.5, weight: 'regular' },
 } as const;
@@ -69,14 +69,31 @@ export function createMeter(level: number, maxLevel: number, color: string): Sta
   return createRow({ width: 'fill', gap: 2 }, segments);
 }
 
+export function createCircle(
+  diameter: number,
+  backgroundColor: string,
+  child: WidgetNode,
+): StackNode {
+  const shape = { width: diameter, height: diameter, cornerRadius: diameter / 2 };
+  return createRow({ ...shape, centered: true, backgroundColor }, [child]);
+}
+
 export function createEmptyMessage(
   iconName: IconNode['name'],
   message: string,
+  size: WidgetSize,
   palette: Palette,
 ): StackNode {
-  return createColumn({ width: 'fill', gap: 4 }, [
-    { type: 'icon', name: iconName, size: 24, color: palette.primary },
-    createText(message, 'body', palette.textSecondary, 3),
+  const icon: IconNode = { type: 'icon', name: iconName, size: 20, color: palette.primary };
+  if (size === 'small') {
+    return createColumn({ width: 'fill', gap: 4 }, [
+      createCircle(34, palette.tonal, icon),
+      createText(message, 'body', palette.text, 2),
+    ]);
+  }
+  return createRow({ width: 'fill', gap: 10 }, [
+    createCircle(44, palette.tonal, icon),
+    createColumn({ width: 'fill' }, [createText(message, 'title', palette.text, 2)]),
   ]);
 }
 

@@ -47,7 +47,7 @@ export const en = {
     },
     factsTitle: 'Good to know',
     updates: {
-      title: 'Your phone times the updates',
+      title: 'Your phone schedules updates',
       text: 'At most every 30 minutes, and less often when it saves battery. Opening Lahor updates the widgets at once.',
     },
     dimmed: {
