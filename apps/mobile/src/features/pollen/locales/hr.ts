@@ -40,7 +40,7 @@ export const hr = {
   following: 'Pratite',
   otherPlants: 'Ostale biljke',
   allPlants: 'Biljke',
-  source: { measured: 'mjerenje', forecast: 'prognoza', missing: 'bez objave' },
+  source: { measured: 'mjerenje', forecast: 'prognoza', missing: 'nepoznato' },
   notReported: 'Nije objavljeno',
   usualSeason: 'Sezona: {{months}}',
   rareInRegion: 'Ovdje se rijetko bilježi',
