@@ -1,14 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { DigitBadge } from '@/components/DigitBadge';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { ModalSheet } from '@/components/ModalSheet';
 import type { Tone } from '@/theme/palette';
-import { usePalette } from '@/theme/theme';
 
 export interface ThresholdOption<Value> {
   value: Value;
@@ -42,14 +38,8 @@ export function ThresholdRow<Value>({
   onChange,
 }: ThresholdRowProps<Value>): ReactElement {
   const { t } = useTranslation('alerts');
-  const palette = usePalette();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
-
-  function selectOption(option: ThresholdOption<Value>): void {
-    onChange(option.value);
-    setIsSheetOpen(false);
-  }
 
   return (
     <>
@@ -60,29 +50,15 @@ export function ThresholdRow<Value>({
         aria-label={`${sheetTitle}: ${selectedOption?.label ?? ''}`}
         onPress={() => setIsSheetOpen(true)}
       />
-      <ModalSheet visible={isSheetOpen} title={sheetTitle} onClose={() => setIsSheetOpen(false)}>
-        <AppText secondary>{explanation}</AppText>
-        <View role="radiogroup" aria-label={sheetTitle}>
-          {options.map((option) => (
-            <ListRow
-              key={option.level}
-              role="radio"
-              aria-checked={option === selectedOption}
-              leading={renderBadge(option)}
-              title={option.label}
-              subtitle={option.description}
-              trailing={
-                option === selectedOption ? (
-                  <Icon name="checkmark-circle" size={24} />
-                ) : (
-                  <Icon name="ellipse-outline" size={24} color={palette.controlBorder} />
-                )
-              }
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </View>
-      </ModalSheet>
+      <ChoiceSheet
+        visible={isSheetOpen}
+        title={sheetTitle}
+        message={explanation}
+        options={options.map((option) => ({ ...option, leading: renderBadge(option) }))}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }
