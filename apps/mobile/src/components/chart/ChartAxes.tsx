@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { getValueY, type ChartGeometry } from './chart-geometry';
 import type { ChartPoint } from './chart-point';
 
-export const VALUE_AXIS_WIDTH = 30;
+export const VALUE_AXIS_WIDTH = 32;
 export const TIME_AXIS_HEIGHT = 18;
 
 const MAX_FULLY_LABELLED_POINT_COUNT = 7;
