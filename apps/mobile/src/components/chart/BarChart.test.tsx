@@ -21,7 +21,7 @@ const points = [10, undefined, 30, 40, undefined].map((value, index) => ({
 }));
 
 /** Renders columns that are 100 points wide. */
-function renderChart() {
+async function renderChart() {
   render(
     <ThemeProvider theme={lightTheme}>
       <BarChart
@@ -34,6 +34,8 @@ function renderChart() {
   fireEvent(screen.getAllByTestId('chart-bar')[0], 'layout', {
     nativeEvent: { layout: { width: 500 } },
   });
+  // GestureDetector applies the callbacks for the new width asynchronously.
+  await act(() => new Promise((resolve) => setImmediate(resolve)));
 }
 
 function dragThrough(...positions) {
@@ -45,26 +47,26 @@ function performAction(actionName) {
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
-it('draws no bar for a gap', () => {
-  renderChart();
+it('draws no bar for a gap', async () => {
+  await renderChart();
   expect(screen.getAllByTestId('chart-bar')).toHaveLength(3);
 });
 
-it('starts at the last point with data', () => {
-  renderChart();
+it('starts at the last point with data', async () => {
+  await renderChart();
   expect(screen.getByText('Day 3: 40')).toBeOnTheScreen();
 });
 
-it('selects the tapped column', () => {
-  renderChart();
+it('selects the tapped column', async () => {
+  await renderChart();
   act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 250 }]));
   expect(screen.getByText('Day 2: 30')).toBeOnTheScreen();
 });
 
-it('re-renders neither the plot nor the axes during a drag', () => {
+it('re-renders neither the plot nor the axes during a drag', async () => {
   const renderSpies = [jest.spyOn(plotModule, 'ChartPlot'), jest.spyOn(axesModule, 'ChartAxes')];
   const getRenderCounts = () => renderSpies.map((spy) => spy.mock.calls.length);
-  renderChart();
+  await renderChart();
   const initialRenderCounts = getRenderCounts();
 
   dragThrough(450, 350, 250);
@@ -74,23 +76,23 @@ it('re-renders neither the plot nor the axes during a drag', () => {
   expect(getRenderCounts()).toEqual(initialRenderCounts);
 });
 
-it('gives haptic feedback once per selected column', () => {
-  renderChart();
+it('gives haptic feedback once per selected column', async () => {
+  await renderChart();
   dragThrough(10, 20);
   dragThrough(30, 40);
   dragThrough(210, 220);
   expect(selectionAsync).toHaveBeenCalledTimes(2);
 });
 
-it('lets a screen reader step onto a gap', () => {
-  renderChart();
+it('lets a screen reader step onto a gap', async () => {
+  await renderChart();
   performAction('decrement');
   performAction('decrement');
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Day 1: gap' });
 });
 
-it('stops a screen reader at the last point', () => {
-  renderChart();
+it('stops a screen reader at the last point', async () => {
+  await renderChart();
   performAction('increment');
   performAction('increment');
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Day 4: gap' });
