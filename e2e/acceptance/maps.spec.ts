@@ -42,7 +42,7 @@ test('acceptance 4: the toggle reverses the ranking and stale cities stay at the
   const rankedLabels = labels.filter((label) => label.includes(', rank '));
   const unrankedLabels = labels.slice(rankedLabels.length);
   expect(rankedLabels.length).toBeGreaterThan(1);
-  expect(unrankedLabels[0]).toMatch(/^Zadar, Last measured/);
+  expect(unrankedLabels[0]).toMatch(/^Zadar, index \d, Last measured/);
 
   await page.getByRole('radio', { name: 'Worst first' }).tap();
 

@@ -50,7 +50,7 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
     city.name,
     isMyCity && t('common:myCity'),
     rank !== undefined && t('rank', { rank }),
-    freshReading && t('index', { eaqi: freshReading.eaqi }),
+    entry.status !== 'missing' && t('index', { eaqi: entry.reading.eaqi }),
     bandName,
     ...detailLines,
   ];

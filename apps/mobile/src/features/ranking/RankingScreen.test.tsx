@@ -41,7 +41,7 @@ it('removes the rank of a city that turns stale while the screen is open', async
   expect(getRow('Osijek')).toHaveTextContent(/Poor/);
 
   await advanceTime(60_000);
-  expect(getRow('Osijek')).toHaveAccessibleName('Osijek, Last measured today at 08:00');
+  expect(getRow('Osijek')).toHaveAccessibleName('Osijek, index 4, Last measured today at 08:00');
   expect(screen.getByText('Data may be out of date')).toBeOnTheScreen();
 });
 
