@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { unwrapError } from '../src/unwrap-error.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -26,9 +27,8 @@ async function runAdminTask(
     await client.connect();
     await task(client, decodeURIComponent(pathname.slice(1)));
   } catch (error) {
-    const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
     throw new Error(
-      `Cannot use PostgreSQL at ${host} as "${username}" (${String(cause)}). Start PostgreSQL, ` +
+      `Cannot use PostgreSQL at ${host} as "${username}" (${unwrapError(error).message}). Start PostgreSQL, ` +
         'or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/lahor_dev to a login that may create databases.',
       { cause: error },
     );

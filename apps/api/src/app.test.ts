@@ -27,8 +27,9 @@ describe('errors', () => {
       });
   });
 
-  it('answer malformed JSON with 400', async () => {
-    await createClient().post('/language').type('json').send('{"a":').expect(400);
+  it('name the body when it is malformed JSON', async () => {
+    const response = await createClient().post('/language').type('json').send('{"a":');
+    expect(response.body).toMatchObject({ status: 400, parameter: 'body' });
   });
 
   it('state the size limit of a body', async () => {
@@ -76,7 +77,14 @@ describe('the request log', () => {
       .post('/language?id=secret')
       .set('X-Install-Id', 'secret')
       .send({ pushToken: 'secret' });
-    expect(logLines.join()).toContain('"method":"POST","path":"/language","status":200');
+    expect(logLines.join()).toContain('"method":"POST","route":"/language","status":200');
+    expect(logLines.join()).not.toContain('secret');
+  });
+
+  it('records an unknown route without its path', async () => {
+    const logLines: string[] = [];
+    await createClient({}, logLines).get('/subscriptions/secret');
+    expect(logLines.join()).toContain('"status":404');
     expect(logLines.join()).not.toContain('secret');
   });
 });

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { unwrapError } from '../unwrap-error.js';
 
 export const contentIdSchema = z
   .string()
@@ -21,7 +22,7 @@ export class ContentError extends Error {
 }
 
 function describeError(error: unknown): string {
-  if (!(error instanceof z.ZodError)) return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof z.ZodError)) return unwrapError(error).message;
   return error.issues
     .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
     .join('; ');

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { isDatabaseOutage } from '../db/outage.js';
 import { ProblemError, type Problem } from '../http/problem.js';
 import type { Logger } from '../logger.js';
+import { getRoutePath } from './request-logger.js';
 
 /** Express and its middleware report a faulty request with an error of this shape. */
 const clientErrorSchema = z.object({
@@ -11,14 +12,18 @@ const clientErrorSchema = z.object({
   message: z.string(),
   expose: z.boolean().optional(),
   limit: z.number().optional(),
+  type: z.string().optional(),
 });
 
 function convertToProblemError(error: unknown): ProblemError {
   if (error instanceof ProblemError) return error;
   const clientError = clientErrorSchema.safeParse(error).data;
   if (clientError) {
-    const { status, message, expose, limit } = clientError;
+    const { status, message, expose, limit, type } = clientError;
     if (limit) return new ProblemError(status, `body: expected at most ${limit} bytes`, 'body');
+    if (type === 'entity.parse.failed') {
+      return new ProblemError(status, 'body: expected a JSON object', 'body');
+    }
     return new ProblemError(status, expose ? message : 'The request cannot be served.');
   }
   if (isDatabaseOutage(error)) return new ProblemError(503, 'The database is unavailable.');
@@ -34,7 +39,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     const { status, message, parameter } = convertToProblemError(error);
     if (status >= 500 && !(error instanceof ProblemError)) {
-      logger.error({ err: error, path: request.path }, 'Request handler failed');
+      logger.error({ err: error, route: getRoutePath(request) }, 'Request handler failed');
     }
     const title = STATUS_CODES[status] ?? 'Error';
     const problem: Problem = { type: 'about:blank', title, status, detail: message, parameter };
