@@ -1,10 +1,14 @@
 import { sql } from 'drizzle-orm';
+import pRetry from 'p-retry';
+import type { QueryResult } from 'pg';
 import PgBoss from 'pg-boss';
 import type { ServerContext } from '../context.js';
 import { runTransaction } from '../db/database.js';
+import { isDatabaseOutage } from '../db/outage.js';
 import { TIME_ZONE } from '../time/zagreb-time.js';
 
 const POLLING_INTERVAL_SECONDS = 10;
+const OUTAGE_RETRY_INTERVAL_MS = 1000;
 
 export interface Schedule {
   name: string;
@@ -22,10 +26,20 @@ export async function startScheduler(
   { database, logger }: ServerContext,
   schedules: readonly Schedule[],
 ): Promise<Scheduler> {
-  const boss = new PgBoss({
-    db: { executeSql: (text, values) => database.$client.query(text, values) },
-  });
-  boss.on('error', (error) => logger.warn({ err: error }, 'Scheduler query failed'));
+  let isStopping = false;
+
+  // pg-boss does not await the query that completes a job, so its rejection would end the process.
+  function executeSql(text: string, values: unknown[]): Promise<QueryResult> {
+    return pRetry(() => database.$client.query(text, values), {
+      retries: Infinity,
+      factor: 1,
+      minTimeout: OUTAGE_RETRY_INTERVAL_MS,
+      shouldRetry: ({ error }) => !isStopping && isDatabaseOutage(error),
+    });
+  }
+
+  const boss = new PgBoss({ db: { executeSql } });
+  boss.on('error', ({ message }) => logger.warn({ reason: message }, 'Scheduler query failed'));
 
   await runTransaction(database, async (transaction) => {
     // Instances that create the same queue at the same moment deadlock.
@@ -41,5 +55,10 @@ export async function startScheduler(
   for (const { name, run } of schedules) {
     await boss.work(name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, run);
   }
-  return { stop: () => boss.stop() };
+  return {
+    stop() {
+      isStopping = true;
+      return boss.stop();
+    },
+  };
 }
