@@ -1,7 +1,9 @@
 import closeWithGrace from 'close-with-grace';
+import { RELAY_TIMEOUT_MS } from './alerts/relay-sender.js';
 import type { Runtime } from './runtime.js';
 
-const SHUTDOWN_TIMEOUT_MS = 25_000;
+/** Exceeds the relay's timeout, so that the claims of unanswered sends are released before exit. */
+const SHUTDOWN_TIMEOUT_MS = RELAY_TIMEOUT_MS + 5000;
 
 /** Stops `runtime` and exits on a termination signal or an uncaught error. */
 export function installShutdownHandler({ context: { logger }, stop }: Runtime): void {

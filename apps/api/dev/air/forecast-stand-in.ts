@@ -2,7 +2,7 @@ import { Router } from 'express';
 import type { BBox } from 'geojson';
 import { z } from 'zod';
 import { classifyConcentration } from '../../src/air/scale.js';
-import type { Band } from '../../src/air/schemas.js';
+import { getBandLabel } from '../../src/alerts/messages.js';
 import { CITIES } from '../../src/cities/catalog.js';
 import type { City } from '../../src/cities/schemas.js';
 import { FORECAST_DAY_OFFSETS, FORECAST_LAYERS } from '../../src/feeds/air-forecast-feed.js';
@@ -14,15 +14,6 @@ import { generateDailyLevel } from './sample-concentration.js';
 /** About 6 km in both directions. */
 const CELL_WIDTH_DEGREES = 0.075;
 const CELL_HEIGHT_DEGREES = 0.055;
-
-const BAND_LABELS: Record<Band, string> = {
-  good: 'Dobro',
-  fair: 'Prihvatljivo',
-  moderate: 'Umjereno',
-  poor: 'Loše',
-  very_poor: 'Vrlo loše',
-  extremely_poor: 'Izuzetno loše',
-};
 
 const querySchema = z.object({
   t: z.string(),
@@ -51,7 +42,7 @@ export function createForecastStandIn(getNow: () => Date): Router {
       const level = generateDailyLevel({ city, pollutant, time }, startTime);
       const { value, band } = classifyConcentration(pollutant, Math.round(level));
       return renderPlacemark(
-        `${BAND_LABELS[band]}<br/>${value} µg/m³`,
+        `${getBandLabel(band, 'hr')}<br/>${value} µg/m³`,
         renderRectangle(getCellBounds(city)),
       );
     });

@@ -62,6 +62,12 @@ it('names the nearest monitored city for a city without a station', async () => 
   ]);
 });
 
+it('says that a partial reading has no particles', async () => {
+  expect(await checkAirAt('2027-01-15T10:00+01:00', { O3: 150 })).toMatchObject([
+    { body: 'Main pollutant: ozone. Particles not measured. Measured at 10:00. Tap for advice.' },
+  ]);
+});
+
 describe('after an alert on 15 January', () => {
   beforeEach(async () => {
     expect(await checkAirAt('2027-01-15T10:00+01:00', POOR_AIR)).toHaveLength(1);
@@ -75,6 +81,15 @@ describe('after an alert on 15 January', () => {
   it('sends nothing the next day after the triggering pollutant disappeared', async () => {
     await checkAirAt('2027-01-15T20:00+01:00', { NO2: 10 });
     expect(await checkAirAt('2027-01-16T10:00+01:00', POOR_AIR)).toEqual([]);
+  });
+
+  it('sends for another pollutant once the triggering one has been absent for 7 days', async () => {
+    await checkAirAt('2027-01-22T11:00+01:00', { NO2: 10 });
+    expect(await checkAirAt('2027-01-22T12:00+01:00', { NO2: 150 })).toHaveLength(1);
+  });
+
+  it('sends nothing after a gap of more than 7 days in the readings', async () => {
+    expect(await checkAirAt('2027-01-25T10:00+01:00', POOR_AIR)).toEqual([]);
   });
 
   it('sends nothing the next day after the app renewed its subscription', async () => {

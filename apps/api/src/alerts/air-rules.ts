@@ -42,16 +42,21 @@ export function createEpisode(
 /**
  * Returns whether one of `cityReadings` has measured the city below `threshold` since `episode`
  * began. A reading that lacks one of the episode's pollutants may only reflect a failed sensor.
+ * A pollutant absent from all `cityReadings` is not required, or a removed sensor would suppress
+ * every later alert.
  */
 export function hasEpisodeEnded(
   episode: AirEpisode,
   cityReadings: readonly AirReading[],
   threshold: Band,
 ): boolean {
+  const requiredPollutants = episode.pollutants.filter((code) =>
+    cityReadings.some((reading) => reading.pollutants[code]),
+  );
   return cityReadings.some(
     (reading) =>
       !reachesThreshold(reading.band, threshold) &&
       Date.parse(reading.time) >= Date.parse(episode.time) &&
-      episode.pollutants.every((code) => reading.pollutants[code]),
+      requiredPollutants.every((code) => reading.pollutants[code]),
   );
 }

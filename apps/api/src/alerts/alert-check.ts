@@ -16,7 +16,7 @@ import type { StoredSubscription } from './tables.js';
 /** Bounds the memory of a check, and the subscriptions whose alerts a crash can lose. */
 export const SUBSCRIPTION_PAGE_SIZE = 500;
 
-/** How far back a check looks for the end of an air episode, which covers a server's downtime. */
+/** How far back a check looks for the end of an air episode and for the episode's pollutants. */
 const READING_HISTORY_MS = 7 * DAY_MS;
 
 type AlertsByResult = Record<SendResult, Alert[]>;

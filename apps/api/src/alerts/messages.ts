@@ -15,6 +15,7 @@ interface MessageTexts {
   bands: Record<Band, string>;
   pollutants: Record<PollutantCode, string>;
   mainPollutant: string;
+  particlesNotMeasured: string;
   measuredAt: string;
   nearestStation: string;
   airAction: string;
@@ -44,6 +45,7 @@ const TEXTS: Record<Language, MessageTexts> = {
       SO2: 'sulphur dioxide',
     },
     mainPollutant: 'Main pollutant',
+    particlesNotMeasured: 'Particles not measured.',
     measuredAt: 'Measured at',
     nearestStation: 'This is the nearest place with a station.',
     airAction: 'Tap for advice.',
@@ -70,6 +72,7 @@ const TEXTS: Record<Language, MessageTexts> = {
       SO2: 'sumporov dioksid',
     },
     mainPollutant: 'Glavna onečišćujuća tvar',
+    particlesNotMeasured: 'Čestice nisu izmjerene.',
     measuredAt: 'Izmjereno u',
     nearestStation: 'To je najbliže mjesto s mjernom postajom.',
     airAction: 'Dodirnite za savjete.',
@@ -79,6 +82,10 @@ const TEXTS: Record<Language, MessageTexts> = {
     pollenLevels: ['Nema peludi', 'Niska razina', 'Umjerena razina', 'Visoka razina'],
   },
 };
+
+export function getBandLabel(band: Band, language: Language): string {
+  return TEXTS[language].bands[band];
+}
 
 /** `subscribedCityId` differs from the reading's city if the subscriber's city has no station. */
 export function buildAirMessage(
@@ -90,11 +97,12 @@ export function buildAirMessage(
   const sentences = [
     ...(reading.cityId === subscribedCityId ? [] : [texts.nearestStation]),
     `${texts.mainPollutant}: ${texts.pollutants[reading.mainPollutant]}.`,
+    ...(reading.partial ? [texts.particlesNotMeasured] : []),
     `${texts.measuredAt} ${formatZagrebTime(Date.parse(reading.time))}.`,
     texts.airAction,
   ];
   return {
-    title: `${getCity(reading.cityId).name} · ${texts.airQuality}: ${texts.bands[reading.band]}`,
+    title: `${getCity(reading.cityId).name} · ${texts.airQuality}: ${getBandLabel(reading.band, language)}`,
     body: sentences.join(' '),
   };
 }

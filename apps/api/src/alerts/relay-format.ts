@@ -13,9 +13,15 @@ const UNREGISTERED_ERROR_PATTERN =
 
 const relayResponseSchema = z.object({
   counts: z.int(),
-  logs: z.array(
-    z.object({ type: z.string(), notif_id: z.string().optional(), error: z.string().default('') }),
-  ),
+  logs: z
+    .array(
+      z.object({
+        type: z.string(),
+        notif_id: z.string().optional(),
+        error: z.string().default(''),
+      }),
+    )
+    .nullish(),
 });
 
 export type Platform = keyof typeof PLATFORM_IDS;
@@ -82,7 +88,7 @@ export function parseRelayResponse(
   // Gorush drops the messages of a disabled platform without a log entry.
   if (counts === 0) throw new Error(`Push relay accepted 0 of ${messages.length} notifications`);
 
-  const failures = logs.filter(({ type }) => type === 'failed-push');
+  const failures = (logs ?? []).filter(({ type }) => type === 'failed-push');
   const errorsById = new Map(failures.map((failure) => [failure.notif_id, failure.error]));
   const results = messages.map((_message, index): SendResult => {
     const error = errorsById.get(String(index));

@@ -1,9 +1,10 @@
 import type { RequestListener } from 'node:http';
 import { afterEach, expect, it, vi } from 'vitest';
-import { createRelayStandIn } from '../../dev/relay-stand-in.js';
+import { createRelayStandIn, type RelayStandIn } from '../../dev/relay-stand-in.js';
 import { startStubServer } from '../../test/stub-server.js';
 import { waitUntil } from '../../test/wait-until.js';
 import { createLogger } from '../logger.js';
+import { SUBSCRIPTION_PAGE_SIZE } from './alert-check.js';
 import { createRelaySender, MAX_CONCURRENT_REQUEST_COUNT } from './relay-sender.js';
 
 const expiresAt = new Date('2027-01-15T11:00:00Z');
@@ -87,6 +88,15 @@ it('bounds the number of concurrent requests', async () => {
   expect(maxPendingCount).toBe(MAX_CONCURRENT_REQUEST_COUNT);
 });
 
+it('posts both alerts of a full subscription page before the first response', async () => {
+  const tokens = ['ios:abc', ...buildTokens(2 * SUBSCRIPTION_PAGE_SIZE - 1)];
+  const relay: RelayStandIn = createRelayStandIn({
+    onRequest: () => waitUntil(() => expect(relay.notifications.length).toBe(tokens.length)),
+  });
+  const { results } = await sendToRelay(relay.handler, tokens);
+  expect(new Set(results)).toEqual(new Set(['delivered']));
+});
+
 it.each([
   ['Unregistered', 'unregistered'],
   ['ExpiredToken', 'unregistered'],
@@ -100,6 +110,14 @@ it.each([
   const { results } = await sendToRelay(relay.handler, ['ios:first', 'ios:second']);
   expect(results).toEqual(['delivered', expectedResult]);
 });
+
+it.each(['{"counts":1,"logs":null}', '{"counts":1}'])(
+  'counts the response %s as a delivery, so that the alert is not repeated',
+  async (body) => {
+    const { results } = await sendToRelay((_request, response) => response.end(body), ['ios:abc']);
+    expect(results).toEqual(['delivered']);
+  },
+);
 
 it('fails only the sends of a platform that the relay has disabled', async () => {
   const relay = createRelayStandIn({ disabledPlatform: 1 });

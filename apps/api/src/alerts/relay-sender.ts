@@ -7,15 +7,16 @@ import { buildRelayRequest, parseRelayResponse, type PushMessage } from './relay
 
 /** Gorush's default `core.max_notification`. */
 const MAX_BATCH_SIZE = 100;
-export const MAX_CONCURRENT_REQUEST_COUNT = 8;
-const DEFAULT_TIMEOUT_MS = 30_000;
+/** Enough for all alerts of one subscription page, so that a page takes one timeout at most. */
+export const MAX_CONCURRENT_REQUEST_COUNT = 11;
+export const RELAY_TIMEOUT_MS = 20_000;
 const MAX_RESPONSE_BYTES = 1_000_000;
 
 /** Returns a sender that posts to the Gorush server at `relayUrl`. Concurrent sends share requests. */
 export function createRelaySender(
   relayUrl: string,
   logger: Logger,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
+  timeoutMs = RELAY_TIMEOUT_MS,
 ): PushSender {
   const client = axios.create({
     baseURL: relayUrl,
