@@ -119,6 +119,30 @@ describe('parsePollenPage', () => {
     expect(() => parsePollenPage(html, 'Zagreb', TODAY)).toThrow('expected station Zagreb');
   });
 
+  it("rejects another station's page on which a news title mentions the expected station", () => {
+    const html = `<div class="views-field-title">Zagreb bez ambrozije</div>${renderStation({ name: 'Šibenik', plants: [grasses] })}`;
+    expect(() => parsePollenPage(html, 'Zagreb', TODAY)).toThrow('expected station Zagreb');
+  });
+
+  it('rejects a page that lists several stations', () => {
+    const html = ['Split', 'Zagreb'].map((name) => renderStation({ name, plants: [grasses] }));
+    expect(() => parsePollenPage(html.join(''), 'Zagreb', TODAY)).toThrow(
+      'expected station Zagreb',
+    );
+  });
+
+  it("does not give an unclosed forecast day the next plant's index", () => {
+    const ragweed = { title: RAGWEED, days: [{ date: TODAY, word: 'niska' }] };
+    const html = renderStation({ name: 'Zagreb', plants: [ragweed, grasses] }).replace(
+      '<div class="right">',
+      '<div>'.repeat(10),
+    );
+    expect(parsePollenPage(html, 'Zagreb', TODAY).rows).toEqual([
+      { allergenId: 'ragweed', date: TODAY, level: 1, measured: false },
+      grassesRow,
+    ]);
+  });
+
   it.each([
     ['an empty page', ''],
     [

@@ -1,5 +1,6 @@
 import { load, type CheerioAPI } from 'cheerio/slim';
 import { z } from 'zod';
+import { CITIES } from '../cities/catalog.js';
 import { ALLERGENS } from '../pollen/catalog.js';
 import type { PollenLevel } from '../pollen/schemas.js';
 
@@ -24,7 +25,9 @@ const ALLERGEN_IDS_BY_NAME = new Map(
   ),
 );
 
-export type PollenRow = Omit<PollenLevel, 'regionId'>;
+const CITY_NAMES = new Set(CITIES.map(({ name }) => normalizeText(name)));
+
+type PollenRow = Omit<PollenLevel, 'regionId'>;
 
 export interface PollenPage {
   rows: PollenRow[];
@@ -92,14 +95,17 @@ export function parseStationIds(
   return stationIds;
 }
 
-/** Returns whether the page has a title. Throws if it has titles and none names `stationName`. */
+/** Returns whether the page has a title. Throws unless its titles name `stationName` alone. */
 function verifyStationTitle($: CheerioAPI, stationName: string): boolean {
   // The site's other lists, such as its news, can use the same class.
   const titles = $('.views-field-title')
     .toArray()
     .map((element) => normalizeText($(element).text()));
   if (titles.length === 0) return false;
-  if (titles.some((title) => title.split(' ').includes(normalizeText(stationName)))) return true;
+  const expectedName = normalizeText(stationName);
+  const namesStation = titles.some((title) => title.split(' ').includes(expectedName));
+  const namesOtherCity = titles.some((title) => title !== expectedName && CITY_NAMES.has(title));
+  if (namesStation && !namesOtherCity) return true;
   throw new Error(
     `Pollen page: expected station ${stationName}, received "${titles.join('", "')}"`,
   );
@@ -122,8 +128,11 @@ export function parsePollenPage(html: string, stationName: string, today: string
       continue;
     }
     if (!allergenId) continue;
+    // An unclosed day contains the following days, whose fields are not its own.
+    const container = $(element).clone();
+    container.find('.mjerenje-container').remove();
     const readField = (name: string): string =>
-      normalizeText($(element).find(`.field-field-${name} .field-item`).first().text());
+      normalizeText(container.find(`.field-field-${name} .field-item`).first().text());
     const day = parseDay(
       {
         dateText: readField('datum-mjerenja'),
