@@ -48,16 +48,30 @@ it("bands each day's worst concentration with our table, whatever its label", as
   ]);
 });
 
-it('leaves out a day with a failed file and stores the others', async () => {
-  await expect(runIngest(failRequests('t=o3&d=1'))).rejects.toThrow('day offsets 1');
+it('leaves out a good day that lacks a pollutant, and serves the other days', async () => {
+  await expect(runIngest(failRequests('t=o3&d=1'))).rejects.toThrow('1 of 12');
   expect(await getForecast()).toMatchObject([{ date: '2027-01-15' }, { date: '2027-01-17' }]);
 });
 
-it('keeps the stored day when one of its files fails later', async () => {
-  await runIngest(serveLayer('t=pm25', 60));
-  const expected = await getForecast();
-  await expect(runIngest(failRequests('t=o3'))).rejects.toThrow('day offsets 0, 1, 2');
-  expect(await getForecast()).toEqual(expected);
+it('serves a day that lacks a pollutant if another is already poor', async () => {
+  await expect(runIngest(failRequests('t=o3'), serveLayer('t=pm10&d=1', 60))).rejects.toThrow();
+  expect(await getForecast()).toMatchObject([{ date: '2027-01-16', eaqiBand: 'poor' }]);
+});
+
+it("updates the other pollutants when one pollutant's file fails", async () => {
+  await runIngest();
+  await expect(runIngest(failRequests('t=o3'), serveLayer('t=pm10', 45))).rejects.toThrow();
+  expect((await getForecast()).map(({ maxEaqi }) => maxEaqi)).toEqual([3, 3, 3]);
+});
+
+it('fails on a grid that covers no city', async () => {
+  await expect(runIngest(serveLayer('t=o3', 5, [0, 0, 1, 1]))).rejects.toThrow('3 of 12');
+});
+
+it("keeps a pollutant's stored values when its file fails later", async () => {
+  await runIngest(serveLayer('t=o3', 110));
+  await expect(runIngest(failRequests('t=o3'))).rejects.toThrow('3 of 12');
+  expect((await getForecast()).map(({ maxEaqi }) => maxEaqi)).toEqual([3, 3, 3]);
 });
 
 it("replaces yesterday's forecast with today's", async () => {

@@ -14,13 +14,15 @@ function parsePlacemarks(...placemarks: string[]) {
 it.each([
   ['<![CDATA[Dobro<br/>2 µg/m³]]>', 2],
   ['Loše&lt;br/&gt;61.5 µg/m3', 61.5],
+  ['<![CDATA[<p><b>Dobro</b><br>2&nbsp;&micro;g/m&sup3;</p>]]>', 2],
+  ['<![CDATA[<h3 style="color:#50f0e6">Dobro</h3>7 µg/m<sup>3</sup>]]>', 7],
   ['Vrlo loše<br/>101,5µg/m³\n', 101.5],
 ])('reads the description %j', (description, value) => {
   const placemark = `<Placemark><description>${description}</description>${RECTANGLE}</Placemark>`;
   expect(parsePlacemarks(placemark).cells).toMatchObject([{ value, bounds: [15, 45, 16, 46] }]);
 });
 
-it('reads each polygon of a MultiGeometry in a folder', () => {
+it('reads each polygon of a MultiGeometry in a Folder element', () => {
   const placemark = renderPlacemark(
     'Dobro<br/>2 µg/m³',
     `<MultiGeometry>${RECTANGLE}${RECTANGLE}</MultiGeometry>`,
@@ -28,7 +30,7 @@ it('reads each polygon of a MultiGeometry in a folder', () => {
   expect(parsePlacemarks(`<Folder>${placemark}</Folder>`).cells).toHaveLength(2);
 });
 
-it.each(['Dobro', '-999 µg/m³', '2 mg/m³', '20-40 µg/m³'])(
+it.each(['Dobro', '-999 µg/m³', '2 mg/m³', '20-40 µg/m³', 'PM10<br/>2 µg/m³'])(
   'skips a placemark described as %j',
   (description) => {
     expect(parsePlacemarks(renderPlacemark(description, RECTANGLE), VALID_PLACEMARK)).toMatchObject(

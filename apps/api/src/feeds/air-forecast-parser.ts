@@ -1,6 +1,7 @@
 import { kml } from '@tmcw/togeojson';
 import { bbox } from '@turf/bbox';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { load } from 'cheerio/slim';
 import { unzipSync } from 'fflate';
 import type { Geometry, Polygon } from 'geojson';
 import { z } from 'zod';
@@ -9,8 +10,8 @@ import { normalizeConcentration } from '../air/measurement.js';
 import { isConcentrationUnit } from './air-portal.js';
 
 const MAX_KML_BYTES = 10_000_000;
-/** A band label, one number and its unit, such as `Dobro<br/>2 µg/m³`. */
-const DESCRIPTION_PATTERN = /^\D*?(-?\d+(?:[.,]\d+)?)\s*([^\d\s]\S*)\s*$/;
+/** A band label, one number and its unit, such as `Dobro 2 µg/m³`. */
+const DESCRIPTION_PATTERN = /^\D*?(-?\d+(?:[.,]\d+)?)(.+)$/s;
 
 /** togeojson wraps a CDATA description in an object. */
 const descriptionSchema = z.union([
@@ -40,9 +41,11 @@ function extractKml(kmz: Uint8Array): string {
 }
 
 function parseConcentration(description: unknown): number | null {
-  const text = descriptionSchema.safeParse(description).data ?? '';
+  const html = descriptionSchema.safeParse(description).data ?? '';
+  // The spaces keep the digits of adjacent elements from merging into one number.
+  const text = load(html.replaceAll('<', ' <')).text();
   const [, number, unit] = DESCRIPTION_PATTERN.exec(text) ?? [];
-  if (!number || !unit || !isConcentrationUnit(unit)) return null;
+  if (!number || !unit || !isConcentrationUnit(unit.replace(/\s/g, ''))) return null;
   return normalizeConcentration(Number(number.replace(',', '.')));
 }
 

@@ -1,8 +1,7 @@
-import { findCellValue } from '../air-forecast/grid.js';
 import { CITIES } from '../cities/catalog.js';
 import { DAY_MS, formatZagrebDate } from '../time/zagreb-time.js';
 import { fetchSeriesCatalog, fetchSeriesValues } from './air-feed.js';
-import { fetchForecastLayer, FORECAST_DAY_OFFSETS, FORECAST_LAYERS } from './air-forecast-feed.js';
+import { fetchForecastValues, FORECAST_FILES } from './air-forecast-feed.js';
 import type { AirPortal } from './air-portal.js';
 import type { FeedSources } from './feed-sources.js';
 import type { PollenFeed } from './pollen-feed.js';
@@ -17,9 +16,12 @@ function buildFailure(subject: string, error: unknown): CheckResult {
   return { subject, parsed: false, detail: String(error) };
 }
 
-async function runCheck(subject: string, describe: () => Promise<string>): Promise<CheckResult> {
+async function runCheck(
+  subject: string,
+  describeResponse: () => Promise<string>,
+): Promise<CheckResult> {
   try {
-    return { subject, parsed: true, detail: await describe() };
+    return { subject, parsed: true, detail: await describeResponse() };
   } catch (error) {
     return buildFailure(subject, error);
   }
@@ -47,20 +49,11 @@ async function* checkAir(portal: AirPortal, now: number): AsyncGenerator<CheckRe
 }
 
 async function* checkForecast(portal: AirPortal, today: string): AsyncGenerator<CheckResult> {
-  for (const dayOffset of FORECAST_DAY_OFFSETS) {
-    for (const { id, pollutant } of FORECAST_LAYERS) {
-      yield await runCheck(`forecast day ${dayOffset} ${pollutant}`, async () => {
-        const { cells, skippedPlacemarkCount } = await fetchForecastLayer(
-          portal,
-          id,
-          today,
-          dayOffset,
-        );
-        const cityCount = CITIES.filter((city) => findCellValue(cells, city) !== undefined).length;
-        if (cityCount === 0) throw new Error(`${cells.length} polygons cover no city`);
-        return `${cells.length} polygons cover ${cityCount} of ${CITIES.length} cities, ${skippedPlacemarkCount} placemarks skipped`;
-      });
-    }
+  for (const file of FORECAST_FILES) {
+    yield await runCheck(`forecast day ${file.dayOffset} ${file.pollutant}`, async () => {
+      const { values, skippedPlacemarkCount } = await fetchForecastValues(portal, file, today);
+      return `${values.length} of ${CITIES.length} cities covered, ${skippedPlacemarkCount} placemarks skipped`;
+    });
   }
 }
 
