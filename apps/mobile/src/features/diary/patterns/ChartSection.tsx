@@ -29,8 +29,10 @@ export function ChartSection({ period, entries }: ChartSectionProps): ReactEleme
   const palette = usePalette();
   const followedIds = usePreferences((preferences) => preferences.followedAllergenIds);
   const allergenIds = listRelevantAllergenIds(entries, followedIds);
-  const [selectedId, setSelectedId] = useState(() => findMainAllergenId(entries, followedIds));
-  const chartedId = allergenIds.find((id) => id === selectedId);
+  const [selection, setSelection] = useState<{ allergenId: string | undefined }>();
+  const chartedId = selection
+    ? allergenIds.find((id) => id === selection.allergenId)
+    : findMainAllergenId(entries, followedIds);
 
   return (
     <Section title={t('patterns.chart')}>
@@ -49,7 +51,7 @@ export function ChartSection({ period, entries }: ChartSectionProps): ReactEleme
               role="radio"
               label={id ? getAllergenName(id, context) : t('patterns.strongestPollen')}
               selected={id === chartedId}
-              onPress={() => setSelectedId(id)}
+              onPress={() => setSelection({ allergenId: id })}
             />
           ))}
         </ScrollView>
