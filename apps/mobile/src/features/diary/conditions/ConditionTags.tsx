@@ -1,66 +1,34 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LevelTag } from '@/components/LevelTag';
 import { getPollenLevelName } from '@/features/pollen/pollen-level';
-import { sortPollenLevels } from '@/features/pollen/pollen-order';
 import { usePreferences } from '@/store/preferences';
 import { usePalette } from '@/theme/theme';
 
 import { formatPollen, getAllergenName, qualifyAirLabel } from '../diary-text';
 import { useTextContext } from '../use-text-context';
 import type { DayConditions } from './day-conditions';
-
-const COMPACT_POLLEN_COUNT = 2;
+import { listAllPollen, listMainPollen, type ListedPollen } from './listed-pollen';
 
 interface ConditionTagsProps {
   conditions: DayConditions;
-  /** Shows only the reported followed allergens, filled up with the strongest others. */
+  /** Shows only the main allergens. */
   compact?: boolean;
 }
 
-function PollenTags({ conditions, compact }: ConditionTagsProps): ReactElement {
+function PollenTag({ item }: { item: ListedPollen }): ReactElement {
   const context = useTextContext();
   const { t } = context;
   const palette = usePalette();
-  const followedIds = usePreferences((preferences) => preferences.followedAllergenIds);
-  if (conditions.pollen.length === 0) {
-    return <LevelTag label={t('conditions.noPollen')} tone={palette.neutral} />;
+  if ('level' in item) {
+    const tone = palette.pollen[getPollenLevelName(item.level)];
+    return <LevelTag label={formatPollen(item, context)} tone={tone} />;
   }
-
-  const reportedTags = sortPollenLevels(conditions.pollen, followedIds).map((pollen) => ({
-    label: formatPollen(pollen, context),
-    tone: palette.pollen[getPollenLevelName(pollen.level)],
-  }));
-  const unreportedTags = followedIds
-    .filter((id) => !conditions.pollen.some(({ allergenId }) => allergenId === id))
-    .map((id) => ({
-      label: t('conditions.pollen', {
-        allergen: getAllergenName(id, context),
-        level: t('conditions.notReported'),
-      }),
-      tone: palette.neutral,
-    }));
-  const followedCount = followedIds.length - unreportedTags.length;
-  const tags = compact
-    ? reportedTags.slice(0, Math.max(COMPACT_POLLEN_COUNT, followedCount))
-    : [
-        ...reportedTags.slice(0, followedCount),
-        ...unreportedTags,
-        ...reportedTags.slice(followedCount),
-      ];
-  const hiddenCount = reportedTags.length - tags.length;
-
-  return (
-    <>
-      {tags.map((tag, index) => (
-        <LevelTag key={index} {...tag} />
-      ))}
-      {hiddenCount > 0 && (
-        <LevelTag label={t('conditions.hiddenCount', { hiddenCount })} tone={palette.neutral} />
-      )}
-    </>
-  );
+  const allergen = getAllergenName(item.allergenId, context);
+  const label = t('conditions.pollen', { allergen, level: t('conditions.notReported') });
+  return <LevelTag label={label} tone={palette.neutral} />;
 }
 
 function AirTag({ conditions: { air, cityId } }: ConditionTagsProps): ReactElement {
@@ -75,11 +43,21 @@ function AirTag({ conditions: { air, cityId } }: ConditionTagsProps): ReactEleme
 }
 
 /** A day's pollen, followed allergens first, and its air. */
-export function ConditionTags(props: ConditionTagsProps): ReactElement {
+export function ConditionTags({ conditions, compact }: ConditionTagsProps): ReactElement {
+  const { t } = useTranslation('diary');
+  const palette = usePalette();
+  const followedIds = usePreferences((preferences) => preferences.followedAllergenIds);
+  const listPollen = compact ? listMainPollen : listAllPollen;
   return (
     <View style={styles.tags}>
-      <PollenTags {...props} />
-      <AirTag {...props} />
+      {conditions.pollen.length === 0 ? (
+        <LevelTag label={t('conditions.noPollen')} tone={palette.neutral} />
+      ) : (
+        listPollen(conditions.pollen, followedIds).map((item, index) => (
+          <PollenTag key={index} item={item} />
+        ))
+      )}
+      <AirTag conditions={conditions} />
     </View>
   );
 }

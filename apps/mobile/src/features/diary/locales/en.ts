@@ -20,7 +20,7 @@ export const en = {
     wheeze: 'Wheeze',
   },
   medication: 'Medication',
-  tookMedication: 'took medication',
+  tookMedication: 'took\u00a0medication',
   today: {
     date: 'Today, {{date}}',
     question: 'How do you feel today?',
@@ -50,7 +50,6 @@ export const en = {
     partOfDay: 'part of day',
     noPollen: 'No pollen data for this day',
     noAir: 'No air data',
-    hiddenCount: '+{{hiddenCount}} more',
     source: '{{city}} · the region’s pollen and the day’s highest air index',
   },
   form: {

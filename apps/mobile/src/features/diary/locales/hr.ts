@@ -21,7 +21,7 @@ export const hr = {
     wheeze: 'Piskanje u prsima',
   },
   medication: 'Lijek',
-  tookMedication: 'uzet lijek',
+  tookMedication: 'uzet\u00a0lijek',
   today: {
     date: 'Danas, {{date}}',
     question: 'Kako se danas osjećate?',
@@ -51,7 +51,6 @@ export const hr = {
     partOfDay: 'dio dana',
     noPollen: 'Nema podataka o peludi za ovaj dan',
     noAir: 'Nema podataka o zraku',
-    hiddenCount: 'još {{hiddenCount}}',
     source: '{{city}} · pelud u regiji i najviši dnevni indeks kvalitete zraka',
   },
   form: {

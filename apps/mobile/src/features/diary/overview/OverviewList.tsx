@@ -38,11 +38,13 @@ function OverviewHeader({ overview }: OverviewProps): ReactElement {
         <TodayCard today={today} entry={currentRow.entries.find((entry) => entry.date === today)} />
       )}
       {isEmpty && (
-        <EmptyView
-          illustration={<DiaryIllustration />}
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
+        <View style={styles.empty}>
+          <EmptyView
+            illustration={<DiaryIllustration />}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        </View>
       )}
       <Card style={styles.calendar}>
         <DiaryCalendar
@@ -106,6 +108,7 @@ export function OverviewList({ overview }: OverviewProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
+  empty: { maxWidth: 280, alignSelf: 'center', marginVertical: -spacing.md },
   calendar: { paddingHorizontal: spacing.sm - 1, paddingVertical: spacing.sm },
   footer: { marginTop: spacing.md },
 });

@@ -9,7 +9,7 @@ import { ListCard } from '@/components/ListCard';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
-import { getBarColor } from './bar-color';
+import { getFigureBarColor } from './bar-color';
 import type { BarFigure, StatisticsText } from './statistics-text';
 
 interface StatisticsProps {
@@ -18,7 +18,7 @@ interface StatisticsProps {
 
 function FigureBar({ bar }: { bar: BarFigure }): ReactElement {
   const palette = usePalette();
-  const backgroundColor = getBarColor(bar, palette);
+  const backgroundColor = getFigureBarColor(bar, palette);
   return (
     <View accessible style={styles.figure}>
       <View style={styles.figureText}>

@@ -5,6 +5,7 @@ import type { Palette } from '@/theme/palette';
 import { listPeriodDates, type Period } from '../diary-dates';
 import { indexEntriesByDate, type DiaryEntry, type Score } from '../diary-entry';
 import { formatPollen, type TextContext } from '../diary-text';
+import { getPollenBarColor } from './bar-color';
 import { findMeasuredPollen } from './diary-statistics';
 
 export interface ScoreSeries {
@@ -42,7 +43,10 @@ export function listScorePoints(
       lineValue: entry?.score,
       bar: pollen && {
         value: pollen.level,
-        tone: palette.pollen[getPollenLevelName(pollen.level)],
+        tone: {
+          fill: getPollenBarColor(getPollenLevelName(pollen.level), palette),
+          outline: 'none',
+        },
       },
       dateLabel,
       scoreLabel,

@@ -44,7 +44,7 @@ function renderBars(geometry: ChartGeometry, points: ChartPoint[]): Markup[] {
   return points.flatMap(({ bar }, index) => {
     if (!bar) return [];
     const { x, y, width, height } = getBarRectangle(geometry, index, bar.value);
-    return markup`<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${bar.tone.fill}" fill-opacity="0.6"/>`;
+    return markup`<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${bar.tone.fill}"/>`;
   });
 }
 

@@ -1,7 +1,7 @@
 import { lightPalette } from '@/theme/palette';
 
 import { formatMonthList, formatPeriod, joinLabelParts, type TextContext } from '../diary-text';
-import { getBarColor } from '../patterns/bar-color';
+import { getFigureBarColor } from '../patterns/bar-color';
 import { calculateStatistics } from '../patterns/diary-statistics';
 import { formatStatistics, type BarFigure, type StatisticsText } from '../patterns/statistics-text';
 import { markup, type Markup } from './markup';
@@ -30,7 +30,7 @@ function renderHeader(input: ReportInput, context: TextContext): Markup {
 function renderBar(bar: BarFigure): Markup {
   return markup`<p class="figure">${bar.label}<b>${bar.value}</b></p>
     <div class="track">
-      <div style="width: ${bar.fraction * 100}%; background: ${getBarColor(bar, lightPalette)}"></div>
+      <div style="width: ${bar.fraction * 100}%; background: ${getFigureBarColor(bar, lightPalette)}"></div>
     </div>`;
 }
 

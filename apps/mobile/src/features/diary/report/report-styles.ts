@@ -35,7 +35,7 @@ export const reportStyles = markup`
   .track, .track div { height: 4pt; border-radius: 2pt; background: ${neutral.tint}; }
   .legend i { display: inline-block; margin: 0 3pt 0 9pt; }
   .legend .dot { width: 6pt; height: 6pt; border-radius: 3pt; }
-  .legend .bar { width: 5pt; height: 7pt; opacity: 0.6; }
+  .legend .bar { width: 5pt; height: 7pt; }
   svg { display: block; width: 100%; font-size: 10px; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; }
   th { text-align: left; font-size: 8pt; color: ${textSecondary}; }
