@@ -12,6 +12,8 @@ function formatBackupError(error: BackupError, { t, formatDate }: TextContext): 
   switch (error.reason) {
     case 'tooLarge':
       return t('import.error.tooLarge', { maxMegabytes: MAX_BACKUP_MEGABYTES });
+    case 'field':
+      return t('import.error.field', { field: error.field });
     case 'entry':
       return t('import.error.entry', { entryNumber: error.entryNumber, field: error.field });
     case 'futureDate':

@@ -37,7 +37,6 @@ it.each([
   ],
   ['null', 'null', 'format'],
   ['the JSON of another app', '{"version":1,"entries":[]}', 'format'],
-  ['a backup without entries', createBackupText(undefined), 'format'],
   ['a later version', createBackupText(undefined, { version: 2 }), 'version'],
 ])('rejects %s', (_, content, reason) => {
   expect(parseContent(content)).toEqual({ reason });
@@ -54,6 +53,13 @@ it.each([
 ])('names the entry and its invalid field %s', (field, overrides) => {
   const content = createBackupText([...entries, createEntry('2026-08-01', overrides)]);
   expect(parseContent(content)).toEqual({ reason: 'entry', entryNumber: 3, field });
+});
+
+it.each([
+  ['entries', createBackupText(undefined)],
+  ['version', createBackupText(entries, { version: '1' })],
+])('names the invalid top-level field %s', (field, content) => {
+  expect(parseContent(content)).toEqual({ reason: 'field', field });
 });
 
 it('rejects an entry dated tomorrow', () => {

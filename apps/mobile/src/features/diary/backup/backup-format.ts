@@ -14,9 +14,13 @@ const unreadableMonthSchema = z.object({
   text: z.string().nullable(),
 });
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.unknown().optional(),
+});
 
 const bodySchema = z.object({
+  version: z.literal(BACKUP_VERSION),
   entries: z.array(z.unknown()),
   unreadableMonths: z.array(unreadableMonthSchema).default([]),
 });
@@ -28,6 +32,7 @@ export interface Backup {
 
 export type BackupError =
   | { reason: 'tooLarge' | 'encoding' | 'syntax' | 'format' | 'version' }
+  | { reason: 'field'; field: string }
   | { reason: 'entry'; entryNumber: number; field: string }
   | { reason: 'futureDate'; date: string };
 
@@ -45,14 +50,18 @@ function decodeJson(bytes: Uint8Array): { json: unknown } | BackupError {
   }
 }
 
+function getInvalidField(error: z.ZodError): string {
+  // An empty path means that an item of `entries` is not an object.
+  return error.issues[0]?.path.join('.') || 'entries';
+}
+
 /** Stops at the first invalid item, so that a large invalid file is rejected quickly. */
 function parseEntries(items: readonly unknown[], today: string): DiaryEntry[] | BackupError {
   const entries: DiaryEntry[] = [];
   for (const item of items) {
     const { data: entry, error } = diaryEntrySchema.safeParse(item);
     if (error) {
-      const field = error.issues[0]?.path.join('.') || 'entries';
-      return { reason: 'entry', entryNumber: entries.length + 1, field };
+      return { reason: 'entry', entryNumber: entries.length + 1, field: getInvalidField(error) };
     }
     if (entry.date > today) return { reason: 'futureDate', date: entry.date };
     entries.push(entry);
@@ -66,9 +75,12 @@ export function parseBackup(bytes: Uint8Array, today: string): Backup | BackupEr
   if ('reason' in decoded) return decoded;
 
   const header = headerSchema.safeParse(decoded.json).data;
-  if (header && header.version > BACKUP_VERSION) return { reason: 'version' };
-  const body = bodySchema.safeParse(decoded.json).data;
-  if (!header || !body) return { reason: 'format' };
+  if (!header) return { reason: 'format' };
+  if (typeof header.version === 'number' && header.version > BACKUP_VERSION)
+    return { reason: 'version' };
+
+  const { data: body, error } = bodySchema.safeParse(decoded.json);
+  if (error) return { reason: 'field', field: getInvalidField(error) };
 
   const entries = parseEntries(body.entries, today);
   return 'reason' in entries ? entries : { entries, unreadableMonths: body.unreadableMonths };

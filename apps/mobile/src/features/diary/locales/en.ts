@@ -201,6 +201,7 @@ export const en = {
       syntax: 'The file isn’t valid JSON. It may be incomplete, or not a backup at all.',
       format: 'The file isn’t a Lahor diary backup.',
       version: 'The backup comes from a newer version of Lahor. Update the app first.',
+      field: 'The backup has a missing or invalid value in “{{field}}”.',
       entry: 'Entry {{entryNumber}} has a missing or invalid value in “{{field}}”.',
       futureDate: 'The backup has an entry for a future day ({{date}}). Check your phone’s date.',
     },

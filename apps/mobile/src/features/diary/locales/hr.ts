@@ -200,6 +200,7 @@ export const hr = {
       syntax: 'Datoteka nije ispravan JSON. Možda je nepotpuna ili uopće nije sigurnosna kopija.',
       format: 'Datoteka nije sigurnosna kopija dnevnika iz Lahora.',
       version: 'Kopija je iz novije verzije Lahora. Najprije ažurirajte aplikaciju.',
+      field: 'U kopiji vrijednost „{{field}}” nedostaje ili nije ispravna.',
       entry: 'U unosu broj {{entryNumber}} vrijednost „{{field}}” nedostaje ili nije ispravna.',
       futureDate: 'Kopija sadrži unos za budući dan ({{date}}). Provjerite datum na telefonu.',
     },

@@ -30,7 +30,7 @@ export const reportStyles = markup`
   .totals { display: flex; margin-top: 12pt; padding: 8pt; border-radius: 8pt; background: ${diary[1].fill}; text-align: center; }
   .totals div { flex: 1; }
   .totals b { display: block; font-size: 17pt; line-height: 1.2; color: ${diary[5].fill}; }
-  .columns { display: grid; grid-template-columns: repeat(3, 1fr); gap: 6pt 18pt; }
+  .columns { display: grid; grid-template-columns: repeat(3, 1fr); gap: 9pt 18pt; margin-bottom: 10pt; }
   .figure { display: flex; justify-content: space-between; margin-top: 3pt; }
   .track, .track div { height: 4pt; border-radius: 2pt; background: ${neutral.tint}; }
   .legend i { display: inline-block; margin: 0 3pt 0 9pt; }

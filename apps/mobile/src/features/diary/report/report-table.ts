@@ -4,7 +4,13 @@ import { lightPalette } from '@/theme/palette';
 
 import type { DayConditions } from '../conditions/day-conditions';
 import type { DiaryEntry } from '../diary-entry';
-import { formatSymptoms, getAllergenName, qualifyAirLabel, type TextContext } from '../diary-text';
+import {
+  formatSymptoms,
+  getAllergenName,
+  joinLabelParts,
+  qualifyAirLabel,
+  type TextContext,
+} from '../diary-text';
 import { markup, type Markup } from './markup';
 import type { ReportInput } from './report-input';
 
@@ -21,7 +27,10 @@ function renderPollen(
   const presentPollen = sortPollenLevels(pollen, followedAllergenIds).filter(
     ({ level }) => level > 0,
   );
-  if (presentPollen.length === 0) return t('common:pollenLevel.none');
+  if (presentPollen.length === 0) {
+    const isForecast = pollen.some(({ measured }) => !measured);
+    return joinLabelParts([t('common:pollenLevel.none'), isForecast && t('conditions.forecast')]);
+  }
 
   const levels = [...new Set(presentPollen.map(({ level }) => level))].sort(
     (left, right) => right - left,
