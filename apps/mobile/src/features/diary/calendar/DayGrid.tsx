@@ -17,7 +17,8 @@ import { listRowEntries } from '../storage/month-storage';
 import { useMonthRows } from '../storage/use-month-rows';
 import { listCalendarWeeks } from './calendar-weeks';
 
-const MAX_DAY_FONT_SCALE = 1.2;
+/** Seven columns leave no room for larger text. */
+export const MAX_CALENDAR_FONT_SCALE = 1.2;
 
 export interface DayGridProps {
   month: string;
@@ -53,7 +54,7 @@ function DayCell({ date, score, today, markedDate, onSelectDate }: DayCellProps)
           <AppText
             weight={hasEntry ? 'semibold' : 'regular'}
             color={tone?.onFill}
-            maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
           >
             {Number(date.slice(8))}
           </AppText>

@@ -13,7 +13,7 @@ import { spacing } from '@/theme/tokens';
 import { getMonth, MIN_ENTRY_DATE, shiftMonth } from '../diary-dates';
 import { formatMonthList } from '../diary-text';
 import { useDiaryStore } from '../storage/diary-store';
-import { DayGrid, type DayGridProps } from './DayGrid';
+import { DayGrid, MAX_CALENDAR_FONT_SCALE, type DayGridProps } from './DayGrid';
 import { MonthGrid } from './MonthGrid';
 
 interface DiaryCalendarProps extends DayGridProps {
@@ -54,7 +54,13 @@ export function DiaryCalendar({ onChangeMonth, ...gridProps }: DiaryCalendarProp
           onPress={() => setView(view === 'days' ? 'months' : 'days')}
           style={styles.titleButton}
         >
-          <AppText variant="subheader" centered aria-live="polite" style={styles.title}>
+          <AppText
+            variant="subheader"
+            centered
+            aria-live="polite"
+            maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+            style={styles.title}
+          >
             {view === 'days' ? formatMonthList([month], formatter) : month.slice(0, 4)}
           </AppText>
           <Icon name={view === 'days' ? 'chevron-down' : 'chevron-up'} size={16} />

@@ -140,7 +140,7 @@ export const hr = {
   report: {
     section: 'Izvješće za liječnika',
     description: 'PDF s vašim ocjenama, simptomima i lijekovima uz pelud i zrak za svaki dan.',
-    year: '1 godina',
+    year: '1 god.',
     startDate: 'Prvi dan',
     endDate: 'Posljednji dan',
     includeNotes: 'Uključi moje bilješke',
