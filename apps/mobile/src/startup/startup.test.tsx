@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PREFERENCES_STORAGE_KEY, updatePreferences } from '@/store/preferences';
-import { renderApp, restartApp, waitForRequests } from '@test/render-app';
+import { requestLog } from '@test/api-server';
+import { INSTALL_ID, renderApp, restartApp, waitForRequests } from '@test/render-app';
 
 it('opens onboarding on a fresh install', async () => {
   await renderApp({ preferences: null });
@@ -41,4 +42,28 @@ it('reports a failed save of a preference', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
   act(() => updatePreferences({ appearance: 'dark' }));
   expect(await screen.findByText(/Couldn’t save your choice/)).toBeOnTheScreen();
+});
+
+it('sends the installation id with every request', async () => {
+  await renderApp();
+  const installIds = requestLog.map((request) => request.headers.get('X-Install-Id'));
+  expect(new Set(installIds)).toEqual(new Set([INSTALL_ID]));
+});
+
+it('requests the allergen names again after a change of language', async () => {
+  await renderApp({ url: '/pollen' });
+  act(() => updatePreferences({ language: 'hr' }));
+  await waitForRequests();
+  const lastRequest = requestLog.findLast((request) => request.url.endsWith('/allergens'));
+  expect(lastRequest.headers.get('Accept-Language')).toBe('hr');
+});
+
+it('shows the error boundary when a screen throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const MapView = () => {
+    throw new Error('Render failure');
+  };
+  await renderApp({ url: '/air-map', services: { MapView } });
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });
