@@ -1,9 +1,22 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+
+interface SectionTitleProps {
+  title: string;
+  style?: StyleProp<TextStyle>;
+}
+
+export function SectionTitle({ title, style }: SectionTitleProps): ReactElement {
+  return (
+    <AppText variant="overline" secondary role="heading" style={style}>
+      {title}
+    </AppText>
+  );
+}
 
 interface SectionProps extends PropsWithChildren {
   title: string;
@@ -12,9 +25,7 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <AppText variant="overline" secondary role="heading">
-        {title}
-      </AppText>
+      <SectionTitle title={title} />
       {children}
     </View>
   );

@@ -3,7 +3,7 @@ import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-nat
 import { darkPalette, lightPalette, type Palette } from './palette';
 import { fontFamilies } from './tokens';
 
-export type AppTheme = MD3Theme & { palette: Palette };
+type AppTheme = MD3Theme & { palette: Palette };
 
 function createPaperColors(palette: Palette, inversePalette: Palette): MD3Theme['colors'] {
   const { primary, onPrimary, tonal, card, text } = palette;

@@ -4,7 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 
 
 export const cornerRadius = { pill: 8, button: 12, card: 16, hero: 24 } as const;
 
-export const durationMs = { short: 120, medium: 200, long: 320 } as const;
+export const durationMs = { short: 120, long: 320 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 

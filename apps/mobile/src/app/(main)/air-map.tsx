@@ -1,1 +1,1 @@
-export { AirMapScreen as default } from '@/features/maps/AirMapScreen';
+export { AirMapScreen as default } from '@/features/maps/air/AirMapScreen';

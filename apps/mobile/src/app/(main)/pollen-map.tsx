@@ -1,1 +1,1 @@
-export { PollenMapScreen as default } from '@/features/maps/PollenMapScreen';
+export { PollenMapScreen as default } from '@/features/maps/pollen/PollenMapScreen';

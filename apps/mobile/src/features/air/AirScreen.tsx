@@ -5,21 +5,23 @@ import { useRefresh } from '@/api/use-refresh';
 import { SkeletonBox, SkeletonRows } from '@/components/LoadingView';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SponsorSlot } from '@/features/sponsors/SponsorSlot';
+import { joinPhrases } from '@/i18n/phrases';
 import { usePreferences } from '@/store/preferences';
 import { cornerRadius, MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { useNow } from '@/time/use-now';
 
-import { joinPhrases, useAirText, type AirText } from './air-text';
+import { AIR_SCREEN_RESOURCES } from './air-queries';
+import { useAirText, type AirText } from './air-text';
 import { AirShortcuts, CityDetailLink } from './AirShortcuts';
-import type { CityAir } from './city-air';
-import { CityAirStatus } from './CityAirStatus';
-import { ForecastSection } from './ForecastSection';
+import type { CityAir } from './city/city-air';
+import { CityAirStatus } from './city/CityAirStatus';
+import { useCityAir } from './city/use-city-air';
+import { ForecastSection } from './forecast/ForecastSection';
 import { HourlyChartCard } from './history/HourlyChartCard';
 import { IndexExplanation } from './IndexExplanation';
 import { PollutantList } from './pollutant-list/PollutantList';
 import { POLLUTANT_CODES } from './pollutants';
 import { ReadingHero } from './reading/ReadingHero';
-import { CITY_AIR_RESOURCES, useCityAir } from './use-city-air';
 
 function formatSubtitle(cityAir: CityAir, now: number, text: AirText): string | undefined {
   const { t, formatTimestamp } = text;
@@ -46,7 +48,7 @@ export function AirScreen(): ReactElement {
   const now = useNow();
   const cityId = usePreferences((preferences) => preferences.cityId);
   const cityAir = useCityAir(cityId, now);
-  const refresh = useRefresh(CITY_AIR_RESOURCES);
+  const refresh = useRefresh(AIR_SCREEN_RESOURCES);
 
   return (
     <ScreenLayout

@@ -94,6 +94,14 @@ it('keeps "Set as my city" after a restart', async () => {
   expect(screen.getByRole('heading', { name: 'Osijek' })).toBeOnTheScreen();
 });
 
+it('returns to a city without a station from a nearby reading', async () => {
+  await renderApp({ url: '/city/cakovec' });
+  fireEvent.press(screen.getByText('Varaždin · 11 km'));
+  await waitForRequests();
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(screen).toHavePathname('/city/cakovec');
+});
+
 it('requests nothing for an unknown city id in a deep link', async () => {
   await renderApp({ url: '/city/atlantis' });
   expect(screen.getByText('City not found')).toBeOnTheScreen();

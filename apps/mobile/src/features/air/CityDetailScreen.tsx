@@ -13,16 +13,17 @@ import { showToast } from '@/store/toast';
 import { cornerRadius, MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { useNow } from '@/time/use-now';
 
+import { AIR_SCREEN_RESOURCES } from './air-queries';
 import { useAirText, type AirText } from './air-text';
-import type { CityAir } from './city-air';
-import { CityAirStatus } from './CityAirStatus';
-import { ForecastSection } from './ForecastSection';
+import type { CityAir } from './city/city-air';
+import { CityAirStatus } from './city/CityAirStatus';
+import { useCityAir } from './city/use-city-air';
+import { ForecastSection } from './forecast/ForecastSection';
 import { HistorySection } from './history/HistorySection';
 import { PollutantList } from './pollutant-list/PollutantList';
 import { AdviceList } from './reading/AdviceList';
 import { summarizeReading } from './reading/reading-summary';
 import { ReadingBadge } from './reading/ReadingBadge';
-import { CITY_AIR_RESOURCES, useCityAir } from './use-city-air';
 
 function formatSubtitle(cityAir: CityAir, now: number, text: AirText): string | undefined {
   if (cityAir.status === 'missing') return text.t(`missingReading.${cityAir.cause}.subtitle`);
@@ -56,7 +57,7 @@ export function CityDetailScreen(): ReactElement {
   const { cityId } = useLocalSearchParams<{ cityId: string }>();
   const isMyCity = usePreferences((preferences) => preferences.cityId === cityId);
   const cityAir = useCityAir(cityId, now);
-  const refresh = useRefresh(CITY_AIR_RESOURCES);
+  const refresh = useRefresh(AIR_SCREEN_RESOURCES);
   const isLoaded = cityAir.status === 'measured' || cityAir.status === 'missing';
 
   return (
@@ -64,9 +65,7 @@ export function CityDetailScreen(): ReactElement {
       title={cityAir.city?.name ?? text.t('shortcut.details')}
       subtitle={formatSubtitle(cityAir, now, text)}
       trailing={
-        cityAir.status === 'measured' && (
-          <ReadingBadge reading={cityAir.reading} isStale={cityAir.isStale} size={MIN_TOUCH_SIZE} />
-        )
+        cityAir.status === 'measured' && <ReadingBadge current={cityAir} size={MIN_TOUCH_SIZE} />
       }
       refresh={refresh}
       footer={cityAir.city && !isMyCity && <SetMyCityButton city={cityAir.city} />}

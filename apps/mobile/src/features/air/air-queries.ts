@@ -11,8 +11,11 @@ import {
   type AirTrendDay,
 } from '@/api/generated';
 import { zAirReading, zAirTrendDay } from '@/api/generated/zod.gen';
-import { measurementPolicy } from '@/api/query-client';
+import { measurementPolicy, type Resource } from '@/api/query-client';
 import type { QueryDefinition } from '@/api/query-definition';
+
+/** The resources that a manual refresh of a screen with air readings requests. */
+export const AIR_SCREEN_RESOURCES: readonly Resource[] = ['air', 'cities', 'status'];
 
 export const currentAirQuery = queryOptions({
   queryKey: ['air', 'current'],

@@ -35,8 +35,3 @@ export function createAirText(language: Language): AirText {
 export function useAirText(): AirText {
   return createAirText(useFormatter().language);
 }
-
-/** Joins the truthy `phrases`. */
-export function joinPhrases(phrases: (string | false | undefined)[], separator = ' · '): string {
-  return phrases.filter(Boolean).join(separator);
-}

@@ -6,13 +6,13 @@ import { Keyboard, SectionList, StyleSheet, View } from 'react-native';
 import type { City } from '@/api/generated';
 import { hasLoadFailed } from '@/api/query-state';
 import { useRefresh } from '@/api/use-refresh';
-import { AppText } from '@/components/AppText';
 import { EmptyView } from '@/components/EmptyView';
 import { ErrorView } from '@/components/ErrorView';
 import { ListCardCell } from '@/components/ListCard';
 import { LoadingView, SkeletonRows } from '@/components/LoadingView';
 import { useScrollProps } from '@/components/ScreenLayout';
 import { SearchField } from '@/components/SearchField';
+import { SectionTitle } from '@/components/Section';
 import { spacing } from '@/theme/tokens';
 
 import { citiesQuery } from './city-queries';
@@ -63,9 +63,7 @@ export function CityList({
         }
         ListEmptyComponent={EmptyCityList}
         renderSectionHeader={({ section }) => (
-          <AppText variant="overline" secondary role="heading" style={styles.sectionTitle}>
-            {t(`section.${section.key}`)}
-          </AppText>
+          <SectionTitle title={t(`section.${section.key}`)} style={styles.sectionTitle} />
         )}
         renderItem={({ item, index, section }) => (
           <ListCardCell index={index} rowCount={section.data.length}>

@@ -3,7 +3,7 @@ import { compareNames, matchesSearch, normalizeSearchText } from '@/i18n/text-se
 
 const LARGEST_CITY_COUNT = 10;
 
-export interface CitySection {
+interface CitySection {
   key: 'results' | 'nearby' | 'largest' | 'other';
   data: City[];
 }

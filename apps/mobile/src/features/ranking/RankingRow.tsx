@@ -6,38 +6,40 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LevelTag } from '@/components/LevelTag';
 import { PressableView } from '@/components/PressableView';
-import { joinPhrases, useAirText } from '@/features/air/air-text';
+import { useAirText } from '@/features/air/air-text';
 import { POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
+import { listIndexWarnings } from '@/features/air/reading/reading-summary';
+import { ReadingBadge } from '@/features/air/reading/ReadingBadge';
+import { joinPhrases } from '@/i18n/phrases';
 import { usePreferences } from '@/store/preferences';
 import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
 import type { RankingEntry } from './city-ranking';
-import { CityBadge } from './CityBadge';
 
-function useDetailLines(entry: RankingEntry, now: number): string[] {
-  const { t } = useTranslation(['ranking', 'common']);
-  const { formatConcentration, formatTimestamp } = useAirText();
-  if (entry.status === 'missing') return [t('notReporting')];
+function useDetailLines({ current }: RankingEntry, now: number): string[] {
+  const { t } = useTranslation('ranking');
+  const airText = useAirText();
+  if (!current) return [airText.t('missingReading.notReporting.subtitle')];
 
-  const { time, pollutants, mainPollutant, partial } = entry.reading;
+  const { time, pollutants, mainPollutant } = current.reading;
   const pollutant = pollutants[mainPollutant];
   const lines = [];
-  if (entry.status === 'stale') {
-    lines.push(t('lastMeasured', { timestamp: formatTimestamp(time, now) }));
+  if (current.isStale) {
+    lines.push(t('lastMeasured', { timestamp: airText.formatTimestamp(time, now) }));
   } else if (pollutant) {
-    lines.push(`${POLLUTANT_SYMBOLS[mainPollutant]} · ${formatConcentration(pollutant.value)}`);
+    const concentration = airText.formatConcentration(pollutant.value);
+    lines.push(joinPhrases([POLLUTANT_SYMBOLS[mainPollutant], concentration]));
   }
-  if (partial) lines.push(t('common:particlesNotMeasured'));
-  return lines;
+  return [...lines, ...listIndexWarnings(current, airText)];
 }
 
 export function RankingRow({ entry, now }: { entry: RankingEntry; now: number }): ReactElement {
   const { t } = useTranslation(['ranking', 'common']);
-  const { city, rank } = entry;
+  const { city, current, rank } = entry;
   const isMyCity = usePreferences((preferences) => preferences.cityId === city.id);
   const detailLines = useDetailLines(entry, now);
-  const freshReading = entry.status === 'fresh' ? entry.reading : undefined;
+  const freshReading = current?.isStale ? undefined : current?.reading;
   const bandName = freshReading && t(`common:band.${freshReading.band}`);
   const hasBandColumn = !useIsCompact();
 
@@ -50,7 +52,7 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
     city.name,
     isMyCity && t('common:myCity'),
     rank !== undefined && t('rank', { rank }),
-    entry.status !== 'missing' && t('index', { eaqi: entry.reading.eaqi }),
+    current && t('index', { eaqi: current.reading.eaqi }),
     bandName,
     ...detailLines,
   ];
@@ -59,7 +61,7 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
     <PressableView
       testID="ranking-row"
       aria-label={joinPhrases(labelParts, ', ')}
-      onPress={() => router.push(`/city/${city.id}`)}
+      onPress={() => router.navigate(`/city/${city.id}`)}
       style={styles.row}
     >
       {rank !== undefined && (
@@ -82,7 +84,7 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
         ))}
       </View>
       {hasBandColumn && bandLabel}
-      <CityBadge cityReading={entry} size={32} />
+      <ReadingBadge current={current} size={32} />
     </PressableView>
   );
 }

@@ -36,6 +36,13 @@ it('says that a partial index has no particles', async () => {
   expect(getRow('Varaždin')).toHaveTextContent(/Particles not measured/);
 });
 
+it('warns when the last hour is much worse than the index', async () => {
+  const lastHour = { 'PM2.5': { value: 88, band: 'extremely_poor' } };
+  mockResponse('/air/current', [createReading({ lastHour })]);
+  await renderApp({ url });
+  expect(getRow('Zagreb')).toHaveTextContent(/Much worse in the last hour/);
+});
+
 it('removes the rank of a city that turns stale while the screen is open', async () => {
   await renderApp({ url, now: '2026-08-28T09:00:00Z' });
   expect(getRow('Osijek')).toHaveTextContent(/Poor/);
@@ -50,6 +57,16 @@ it('opens City detail from a row', async () => {
   fireEvent.press(getRow('Osijek'));
   await waitForRequests();
   expect(screen.getByRole('heading', { name: 'Osijek' })).toBeOnTheScreen();
+});
+
+it('opens City detail once after a double tap', async () => {
+  await renderApp({ url });
+  const row = getRow('Osijek');
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await waitForRequests();
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(screen).toHavePathname('/ranking');
 });
 
 it('explains an empty list of readings', async () => {

@@ -5,21 +5,21 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { hasLoadFailed } from '@/api/query-state';
 import { useRefresh } from '@/api/use-refresh';
-import { AppText } from '@/components/AppText';
 import { EmptyView } from '@/components/EmptyView';
 import { ErrorView } from '@/components/ErrorView';
 import { ListCardCell } from '@/components/ListCard';
 import { LoadingView, SkeletonBox, SkeletonRows } from '@/components/LoadingView';
 import { ScreenLayout, useScrollProps } from '@/components/ScreenLayout';
+import { SectionTitle } from '@/components/Section';
 import { SegmentedPicker } from '@/components/SegmentedPicker';
-import { currentAirQuery } from '@/features/air/air-queries';
+import { AIR_SCREEN_RESOURCES, currentAirQuery } from '@/features/air/air-queries';
+import { areAllReadingsStale, listMonitoredCities } from '@/features/air/city/monitored-cities';
 import { citiesQuery } from '@/features/cities/city-queries';
 import { FreshnessBanner } from '@/features/status/FreshnessBanner';
 import { cornerRadius, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useNow } from '@/time/use-now';
 
 import { rankCities, RANKING_ORDERS, type RankingOrder, type RankingSection } from './city-ranking';
-import { areAllReadingsStale, listMonitoredCities } from './monitored-cities';
 import { RankingRow } from './RankingRow';
 
 const VISIBLE_ROW_COUNT = 12;
@@ -27,11 +27,8 @@ const VISIBLE_ROW_COUNT = 12;
 function SectionHeader({ status }: { status: RankingSection['key'] }): ReactElement | null {
   const { t } = useTranslation();
   if (status === 'fresh') return null;
-  return (
-    <AppText variant="overline" secondary role="heading" style={styles.sectionHeader}>
-      {t(status === 'stale' ? 'outOfDate' : 'noCurrentReading')}
-    </AppText>
-  );
+  const title = t(status === 'stale' ? 'outOfDate' : 'noCurrentReading');
+  return <SectionTitle title={title} style={styles.sectionHeader} />;
 }
 
 export function RankingScreen(): ReactElement {
@@ -40,7 +37,7 @@ export function RankingScreen(): ReactElement {
   const now = useNow();
   const cities = useQuery(citiesQuery);
   const air = useQuery(currentAirQuery);
-  const refresh = useRefresh(['air', 'cities', 'status']);
+  const refresh = useRefresh(AIR_SCREEN_RESOURCES);
   const scrollProps = useScrollProps({ refresh });
   const readings = air.data ?? [];
   const monitoredCities = listMonitoredCities(cities.data ?? [], readings, now);

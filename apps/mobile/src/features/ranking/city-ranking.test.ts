@@ -1,7 +1,8 @@
 import { createReading, NOW } from '@test/fixtures';
 
+import { listMonitoredCities } from '@/features/air/city/monitored-cities';
+
 import { rankCities } from './city-ranking';
-import { listMonitoredCities } from './monitored-cities';
 
 const STALE_TIME = '2026-08-28T04:00:00Z';
 

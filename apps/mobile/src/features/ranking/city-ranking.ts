@@ -1,16 +1,17 @@
+import type { CityReading } from '@/features/air/city/monitored-cities';
 import { compareNames } from '@/i18n/text-search';
-
-import type { CityReading } from './monitored-cities';
 
 export const RANKING_ORDERS = ['bestFirst', 'worstFirst'] as const;
 
 export type RankingOrder = (typeof RANKING_ORDERS)[number];
 
-/** Only a fresh city has a `rank`. Rank 1 is the cleanest city in either order. */
-export type RankingEntry = CityReading & { rank?: number };
+export interface RankingEntry extends CityReading {
+  /** Only a fresh city has one. Rank 1 is the cleanest city in either order. */
+  rank?: number;
+}
 
 export interface RankingSection {
-  key: CityReading['status'];
+  key: 'fresh' | 'stale' | 'missing';
   data: RankingEntry[];
 }
 
@@ -18,23 +19,21 @@ export interface RankingSection {
 export function rankCities(cities: readonly CityReading[], order: RankingOrder): RankingSection[] {
   const compareCityNames = (left: CityReading, right: CityReading): number =>
     compareNames(left.city.name, right.city.name);
-  const listByName = (status: CityReading['status']): CityReading[] =>
-    cities.filter((city) => city.status === status).sort(compareCityNames);
 
   const rankedCities = cities
-    .filter((city) => city.status === 'fresh')
+    .flatMap(({ city, current }) => (current && !current.isStale ? { city, current } : []))
     .sort(
       (left, right) =>
-        left.reading.eaqi - right.reading.eaqi ||
-        left.reading.bandPosition - right.reading.bandPosition ||
+        left.current.reading.eaqi - right.current.reading.eaqi ||
+        left.current.reading.bandPosition - right.current.reading.bandPosition ||
         compareCityNames(left, right),
     )
-    .map((city, index) => ({ ...city, rank: index + 1 }));
+    .map((entry, index) => ({ ...entry, rank: index + 1 }));
 
   const sections: RankingSection[] = [
     { key: 'fresh', data: order === 'bestFirst' ? rankedCities : rankedCities.reverse() },
-    { key: 'stale', data: listByName('stale') },
-    { key: 'missing', data: listByName('missing') },
+    { key: 'stale', data: cities.filter(({ current }) => current?.isStale).sort(compareCityNames) },
+    { key: 'missing', data: cities.filter(({ current }) => !current).sort(compareCityNames) },
   ];
   return sections.filter((section) => section.data.length > 0);
 }

@@ -4,7 +4,7 @@ import { projectBounds, type Point, type Rectangle, type Size } from './projecti
 /** Maps map units to viewport points: multiply by `scale`, then add the offset. */
 export type Camera = Record<'offsetX' | 'offsetY' | 'scale', number>;
 
-export interface CameraLimits {
+interface CameraLimits {
   viewport: Size;
   minScale: number;
 }

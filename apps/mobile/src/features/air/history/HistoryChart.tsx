@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { BarChart } from '@/components/chart/BarChart';
 import { hasPointData, type ChartBar } from '@/components/chart/chart-point';
 import { ListRow } from '@/components/ListRow';
+import { joinPhrases } from '@/i18n/phrases';
 import type { Palette } from '@/theme/palette';
 import { usePalette } from '@/theme/theme';
 
-import { joinPhrases, useAirText, type AirText } from '../air-text';
+import { useAirText, type AirText } from '../air-text';
 import { CONCENTRATION_UNIT } from '../pollutants';
 import type { BandedValue, HistoryPoint, Measure } from './history-point';
 import { HistoryLegend, type LegendLabels } from './HistoryLegend';

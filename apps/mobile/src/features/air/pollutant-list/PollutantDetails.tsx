@@ -6,16 +6,17 @@ import type { PollutantCode } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { HeroCard } from '@/components/HeroCard';
 import { Section } from '@/components/Section';
+import { joinPhrases } from '@/i18n/phrases';
 import { usePalette } from '@/theme/theme';
 import { cornerRadius } from '@/theme/tokens';
 
 import { pollutantScalesQuery } from '../air-queries';
-import { joinPhrases, useAirText } from '../air-text';
+import { useAirText } from '../air-text';
 import { getBandTone } from '../bands';
 import { BandScale } from '../BandScale';
-import type { CurrentReading } from '../city-air';
 import { isParticulate, POLLUTANT_MESSAGE_KEYS } from '../pollutants';
 import { QueryFallback } from '../QueryFallback';
+import type { CurrentReading } from '../reading/current-reading';
 import { ValueWithUnit } from '../ValueWithUnit';
 import { formatBandRange } from './band-range';
 

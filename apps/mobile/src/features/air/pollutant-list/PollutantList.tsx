@@ -5,10 +5,10 @@ import { AppText } from '@/components/AppText';
 import { ListCard } from '@/components/ListCard';
 import { ModalSheet } from '@/components/ModalSheet';
 import { Section } from '@/components/Section';
+import { joinPhrases } from '@/i18n/phrases';
 
-import { joinPhrases } from '../air-text';
-import type { CurrentReading } from '../city-air';
 import { POLLUTANT_CODES, POLLUTANT_MESSAGE_KEYS, POLLUTANT_SYMBOLS } from '../pollutants';
+import type { CurrentReading } from '../reading/current-reading';
 import { PollutantDetails } from './PollutantDetails';
 import { PollutantRow } from './PollutantRow';
 

@@ -5,11 +5,12 @@ import type { PollutantCode, PollutantReading } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { LevelMeter } from '@/components/LevelMeter';
 import { PressableView } from '@/components/PressableView';
+import { joinPhrases } from '@/i18n/phrases';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
-import { joinPhrases, useAirText } from '../air-text';
+import { useAirText } from '../air-text';
 import { BANDS, getMeterTone, getEaqi } from '../bands';
 import {
   CONCENTRATION_UNIT,

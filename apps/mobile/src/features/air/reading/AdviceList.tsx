@@ -7,8 +7,8 @@ import { usePalette } from '@/theme/theme';
 import { cornerRadius, spacing } from '@/theme/tokens';
 
 import { useAirText } from '../air-text';
-import type { CurrentReading } from '../city-air';
 import { listAdvice, type AdviceItem } from './advice';
+import type { CurrentReading } from './current-reading';
 
 export function AdviceList(current: CurrentReading): ReactElement {
   const text = useAirText();

@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { usePalette } from '@/theme/theme';
 
 import { BANDS, getBandTone, getMeterTone } from '../bands';
-import type { CurrentReading } from '../city-air';
+import type { CurrentReading } from './current-reading';
 
 const SIZE = 112;
 /** The arc is open at the bottom, so the gauge is lower than it is wide. */

@@ -9,9 +9,9 @@ import { useIsCompact } from '@/theme/use-is-compact';
 
 import { useAirText } from '../air-text';
 import { getBandTone } from '../bands';
-import type { CurrentReading } from '../city-air';
 import { POLLUTANT_MESSAGE_KEYS } from '../pollutants';
 import { AdviceList } from './AdviceList';
+import type { CurrentReading } from './current-reading';
 import { IndexGauge } from './IndexGauge';
 
 /** A longer band label does not fit beside the gauge in the hero text style. */

@@ -1,7 +1,7 @@
 import type { AirText } from '../air-text';
 import { getEaqi } from '../bands';
-import type { CurrentReading } from '../city-air';
 import { POLLUTANT_SYMBOLS } from '../pollutants';
+import type { CurrentReading } from './current-reading';
 import { findSpike } from './spike';
 
 /** Below `firstCautionBand`, the advice for an audience is reassuring. */

@@ -6,7 +6,7 @@ import { POLLUTANT_CODES } from '../pollutants';
 const MIN_SPIKE_EAQI = getEaqi('poor');
 const MIN_BANDS_ABOVE_INDEX = 2;
 
-export interface Spike extends HourlyValue {
+interface Spike extends HourlyValue {
   code: PollutantCode;
 }
 

@@ -3,8 +3,6 @@ export const en = {
   air: {
     title: 'Air map',
     showList: 'Show as a list',
-    summary: { fresh: '{{band}} at {{time}}', stale: 'Out of date ({{band}})' },
-    noStation: 'No monitoring station',
     noReading: 'No reading',
   },
   pollen: {

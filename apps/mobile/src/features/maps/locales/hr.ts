@@ -3,8 +3,6 @@ export const hr = {
   air: {
     title: 'Karta zraka',
     showList: 'Prikaži kao popis',
-    summary: { fresh: '{{band}} u {{time}}', stale: 'Zastarjelo ({{band}})' },
-    noStation: 'Nema mjerne postaje',
     noReading: 'Nema mjerenja',
   },
   pollen: {

@@ -5,6 +5,5 @@ export const en = {
   rank: 'rank {{rank}}',
   index: 'index {{eaqi}}',
   lastMeasured: 'Last measured {{timestamp}}',
-  notReporting: 'The station isn’t reporting',
   empty: 'No station is reporting right now. The ranking returns with the next measurements.',
 };

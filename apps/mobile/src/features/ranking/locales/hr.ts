@@ -4,7 +4,6 @@ export const hr = {
   order: { label: 'Redoslijed', bestFirst: 'Od najboljeg', worstFirst: 'Od najlošijeg' },
   rank: '{{rank}}. mjesto',
   index: 'indeks {{eaqi}}',
-  lastMeasured: 'Posljednje mjerenje {{timestamp}}',
-  notReporting: 'Postaja ne šalje podatke',
+  lastMeasured: 'Zadnje mjerenje {{timestamp}}',
   empty: 'Nijedna postaja trenutačno ne šalje podatke. Poredak se vraća s novim mjerenjima.',
 };

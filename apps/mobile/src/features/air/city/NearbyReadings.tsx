@@ -6,9 +6,9 @@ import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 
 import { useAirText } from '../air-text';
-import type { NearbyReading } from '../city-air';
-import { summarizeReading } from './reading-summary';
-import { ReadingBadge } from './ReadingBadge';
+import type { NearbyReading } from './city-air';
+import { summarizeReading } from '../reading/reading-summary';
+import { ReadingBadge } from '../reading/ReadingBadge';
 
 interface NearbyReadingsProps {
   nearbyReadings: readonly NearbyReading[];
@@ -24,10 +24,10 @@ export function NearbyReadings({ nearbyReadings, now }: NearbyReadingsProps): Re
         {nearbyReadings.map(({ city, distanceKm, ...current }) => (
           <ListRow
             key={city.id}
-            leading={<ReadingBadge {...current} size={36} />}
+            leading={<ReadingBadge current={current} size={36} />}
             title={text.t('nearby.city', { city: city.name, distance: Math.round(distanceKm) })}
             subtitle={summarizeReading(current, now, text)}
-            onPress={() => router.push(`/city/${city.id}`)}
+            onPress={() => router.navigate(`/city/${city.id}`)}
           />
         ))}
       </ListCard>

@@ -8,11 +8,11 @@ import { ErrorView } from '@/components/ErrorView';
 import { LoadingView } from '@/components/LoadingView';
 import { FreshnessBanner } from '@/features/status/FreshnessBanner';
 
-import { currentAirQuery } from './air-queries';
-import { useAirText } from './air-text';
+import { currentAirQuery } from '../air-queries';
+import { useAirText } from '../air-text';
 import { hasStaleReading, type CityAir } from './city-air';
-import { MissingReadingHero } from './reading/MissingReadingHero';
-import { NearbyReadings } from './reading/NearbyReadings';
+import { MissingReadingHero } from './MissingReadingHero';
+import { NearbyReadings } from './NearbyReadings';
 
 interface CityAirStatusProps {
   cityAir: CityAir;

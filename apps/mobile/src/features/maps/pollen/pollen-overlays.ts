@@ -3,9 +3,10 @@ import type { TFunction } from 'i18next';
 import type { MapMarker, MapRegion } from '@/adapters/map/map-view';
 import type { City } from '@/api/generated';
 import { getPollenLevelName } from '@/features/pollen/pollen-level';
+import { joinPhrases } from '@/i18n/phrases';
 import type { Palette } from '@/theme/palette';
 
-import { FOOTNOTE_MARK, type LegendItem } from './legend-item';
+import { FOOTNOTE_MARK, type LegendItem } from '../legend-item';
 import type { RegionPollen } from './region-pollen';
 
 type Translate = TFunction<['maps', 'common']>;
@@ -50,7 +51,6 @@ export function createStationMarkers(
 
     const { text, colors, label } = describePollenLevel(highestLevel, palette, t);
     const isForecast = source === 'forecast';
-    const labelParts = [region.name, label, isForecast && t('pollen.forecast')];
     return {
       id: region.id,
       lat: station.lat,
@@ -58,7 +58,10 @@ export function createStationMarkers(
       name: region.stationName,
       text: isForecast ? text + FOOTNOTE_MARK : text,
       colors,
-      accessibilityLabel: labelParts.filter(Boolean).join(', '),
+      accessibilityLabel: joinPhrases(
+        [region.name, label, isForecast && t('pollen.forecast')],
+        ', ',
+      ),
     };
   });
 }

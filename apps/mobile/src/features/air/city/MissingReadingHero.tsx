@@ -9,7 +9,7 @@ import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { useAirText } from '../air-text';
-import type { MissingReadingCause } from '../city-air';
+import type { MissingReadingCause } from './city-air';
 
 const CAUSE_ICONS: Record<MissingReadingCause, IconName> = {
   noStation: 'radio-outline',

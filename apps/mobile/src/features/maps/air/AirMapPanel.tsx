@@ -4,23 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { AppText } from '@/components/AppText';
 import { ListRow } from '@/components/ListRow';
+import { SectionTitle } from '@/components/Section';
+import { useAirText } from '@/features/air/air-text';
 import { BANDS, getEaqi } from '@/features/air/bands';
-import { CityBadge } from '@/features/ranking/CityBadge';
-import type { CityReading } from '@/features/ranking/monitored-cities';
+import type { CityReading } from '@/features/air/city/monitored-cities';
+import { ReadingBadge } from '@/features/air/reading/ReadingBadge';
+import { joinPhrases } from '@/i18n/phrases';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { describeCityReading } from './air-markers';
-import { MapLegend } from './MapLegend';
+import { MapLegend } from '../MapLegend';
 
-export function AirMapPanel({
-  myCityReading,
-}: {
+interface AirMapPanelProps {
   myCityReading: CityReading | undefined;
-}): ReactElement {
+  now: number;
+}
+
+export function AirMapPanel({ myCityReading, now }: AirMapPanelProps): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
+  const airText = useAirText();
   const palette = usePalette();
   const legendItems = [
     ...BANDS.map((band) => ({
@@ -38,16 +42,17 @@ export function AirMapPanel({
         <View style={styles.myCity}>
           <ListRow
             title={myCityReading.city.name}
-            subtitle={[t('common:myCity'), ...describeCityReading(myCityReading, t)].join(' · ')}
-            leading={<CityBadge cityReading={myCityReading} size={40} />}
-            onPress={() => router.push(`/city/${myCityReading.city.id}`)}
+            subtitle={joinPhrases([
+              t('common:myCity'),
+              describeCityReading(myCityReading, now, airText),
+            ])}
+            leading={<ReadingBadge current={myCityReading.current} size={40} />}
+            onPress={() => router.navigate(`/city/${myCityReading.city.id}`)}
           />
           <Divider bold />
         </View>
       )}
-      <AppText variant="overline" secondary role="heading">
-        {t('common:indexName')}
-      </AppText>
+      <SectionTitle title={t('common:indexName')} />
       <MapLegend items={legendItems} layout="grid" footnote={t('common:particlesNotMeasured')} />
     </>
   );

@@ -8,45 +8,47 @@ import { useRefresh } from '@/api/use-refresh';
 import { ErrorView } from '@/components/ErrorView';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { ScreenLayout } from '@/components/ScreenLayout';
-import { currentAirQuery } from '@/features/air/air-queries';
+import { AIR_SCREEN_RESOURCES, currentAirQuery } from '@/features/air/air-queries';
+import { useAirText } from '@/features/air/air-text';
+import { areAllReadingsStale, listMonitoredCities } from '@/features/air/city/monitored-cities';
+import { findCurrentReading } from '@/features/air/reading/current-reading';
 import { citiesQuery, useMyCity } from '@/features/cities/city-queries';
-import {
-  areAllReadingsStale,
-  getCityReading,
-  listMonitoredCities,
-} from '@/features/ranking/monitored-cities';
 import { FreshnessBanner } from '@/features/status/FreshnessBanner';
-import { useFormatter } from '@/i18n/formatter';
 import { usePalette } from '@/theme/theme';
 import { useNow } from '@/time/use-now';
 
 import { createAirMarkers } from './air-markers';
 import { AirMapPanel } from './AirMapPanel';
-import { MapLayout, MapSkeleton } from './MapLayout';
+import { MapLayout, MapSkeleton } from '../MapLayout';
 
 export function AirMapScreen(): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
-  const { formatTimestamp } = useFormatter();
+  const airText = useAirText();
   const palette = usePalette();
   const now = useNow();
   const myCity = useMyCity();
   const cities = useQuery(citiesQuery);
   const air = useQuery(currentAirQuery);
-  const refresh = useRefresh(['air', 'cities', 'status']);
+  const refresh = useRefresh(AIR_SCREEN_RESOURCES);
 
   function renderContent(): ReactElement {
     if (hasLoadFailed(cities, air)) return <ErrorView refresh={refresh} />;
     if (!cities.data || !air.data) return <MapSkeleton />;
 
+    const cityReadings = listMonitoredCities(cities.data, air.data, now);
+    const myCityReading = myCity && {
+      city: myCity,
+      current: findCurrentReading(air.data, myCity.id, now),
+    };
     const map = {
-      markers: createAirMarkers(listMonitoredCities(cities.data, air.data, now), palette, t),
+      markers: createAirMarkers(cityReadings, palette, now, airText),
       highlightedId: myCity?.id,
-      onSelect: (cityId: string): void => router.push(`/city/${cityId}`),
+      onSelect: (cityId: string): void => router.navigate(`/city/${cityId}`),
     };
     return (
       <MapLayout map={map}>
         <FreshnessBanner feed="air" query={air} isStale={areAllReadingsStale(air.data, now)} />
-        <AirMapPanel myCityReading={myCity && getCityReading(myCity, air.data, now)} />
+        <AirMapPanel myCityReading={myCityReading} now={now} />
       </MapLayout>
     );
   }
@@ -55,13 +57,14 @@ export function AirMapScreen(): ReactElement {
     <ScreenLayout
       title={t('air.title')}
       subtitle={
-        air.data && t('common:lastUpdated', { timestamp: formatTimestamp(air.dataUpdatedAt, now) })
+        air.data &&
+        t('common:lastUpdated', { timestamp: airText.formatTimestamp(air.dataUpdatedAt, now) })
       }
       trailing={
         <RoundIconButton
           icon="list-outline"
           label={t('air.showList')}
-          onPress={() => router.push('/ranking')}
+          onPress={() => router.navigate('/ranking')}
         />
       }
       scrollable={false}

@@ -1,15 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { Resource } from '@/api/query-client';
 import { hasLoadFailed } from '@/api/query-state';
 import { citiesQuery } from '@/features/cities/city-queries';
 import { statusQuery } from '@/features/status/status-queries';
 
-import { currentAirQuery, pollutantScalesQuery } from './air-queries';
+import { currentAirQuery, pollutantScalesQuery } from '../air-queries';
 import { resolveCityAir, type CityAir } from './city-air';
-
-/** The resources that `useCityAir` reads, for a manual refresh. */
-export const CITY_AIR_RESOURCES: readonly Resource[] = ['air', 'cities', 'status'];
 
 export function useCityAir(cityId: string | null, now: number): CityAir {
   const cities = useQuery(citiesQuery);

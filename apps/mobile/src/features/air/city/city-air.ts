@@ -1,17 +1,12 @@
 import type { AirReading, City } from '@/api/generated';
 import { sortByDistance } from '@/features/cities/distance';
 
-import { isReadingStale } from './air-freshness';
+import { findCurrentReading, type CurrentReading } from '../reading/current-reading';
 
 const NEARBY_READING_COUNT = 2;
 
 /** `noData` does not attribute the gap to the station: the whole feed is failing or empty. */
 export type MissingReadingCause = 'noStation' | 'notReporting' | 'noData';
-
-export interface CurrentReading {
-  reading: AirReading;
-  isStale: boolean;
-}
 
 export interface NearbyReading extends CurrentReading {
   city: City;
@@ -31,15 +26,10 @@ interface AirSnapshot {
   now: number;
 }
 
-function findReading(city: City, { readings, now }: AirSnapshot): CurrentReading | undefined {
-  const reading = readings.find(({ cityId }) => cityId === city.id);
-  return reading && { reading, isStale: isReadingStale(reading, now) };
-}
-
 /** Stale readings are used only when no reading is fresh, as after hours offline. */
 function listNearbyReadings(origin: City, snapshot: AirSnapshot): NearbyReading[] {
   const candidates = sortByDistance(snapshot.cities, origin).flatMap(({ distanceKm, ...city }) => {
-    const current = findReading(city, snapshot);
+    const current = findCurrentReading(snapshot.readings, city.id, snapshot.now);
     return current ? { ...current, city, distanceKm } : [];
   });
   const freshCandidates = candidates.filter(({ isStale }) => !isStale);
@@ -52,7 +42,7 @@ function findMissingReadingCause(city: City, snapshot: AirSnapshot): MissingRead
 }
 
 export function resolveCityAir(city: City, snapshot: AirSnapshot): CityAir {
-  const current = findReading(city, snapshot);
+  const current = findCurrentReading(snapshot.readings, city.id, snapshot.now);
   if (current) return { status: 'measured', city, ...current };
   return {
     status: 'missing',

@@ -11,11 +11,11 @@ import { Section } from '@/components/Section';
 import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
-import { createAirForecastQuery } from './air-queries';
-import { useAirText } from './air-text';
-import { AirBadge } from './AirBadge';
+import { createAirForecastQuery } from '../air-queries';
+import { useAirText } from '../air-text';
+import { AirBadge } from '../AirBadge';
 import { listUpcomingDays } from './forecast-days';
-import { QueryFallback } from './QueryFallback';
+import { QueryFallback } from '../QueryFallback';
 
 const MAX_CARDS_PER_ROW = 3;
 

@@ -14,8 +14,8 @@ import { usePalette } from '@/theme/theme';
 import { useNow } from '@/time/use-now';
 import { getZagrebDate } from '@/time/zagreb-time';
 
-import { MapLayout, MapSkeleton } from './MapLayout';
-import { MapLegend } from './MapLegend';
+import { MapLayout, MapSkeleton } from '../MapLayout';
+import { MapLegend } from '../MapLegend';
 import { createShadedRegion, createStationMarkers, describePollenLevel } from './pollen-overlays';
 import { summarizeRegion } from './region-pollen';
 import { RegionDetails } from './RegionDetails';

@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/AppText';
 import { LevelTag } from '@/components/LevelTag';
 import { getPollenLevelName } from '@/features/pollen/pollen-level';
+import { joinPhrases } from '@/i18n/phrases';
 import { usePalette } from '@/theme/theme';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
@@ -15,10 +16,10 @@ function RegionAllergenRow({ allergen, isFollowed, todayLevel }: RegionAllergen)
   const { t } = useTranslation(['maps', 'pollen', 'common']);
   const palette = usePalette();
   const levelName = todayLevel && getPollenLevelName(todayLevel.level);
-  const notes = [
+  const note = joinPhrases([
     isFollowed && t('pollen:following'),
     todayLevel?.measured === false && t('pollen.forecast'),
-  ].filter(Boolean);
+  ]);
 
   return (
     <View accessible testID="region-allergen" style={styles.row}>
@@ -26,9 +27,9 @@ function RegionAllergenRow({ allergen, isFollowed, todayLevel }: RegionAllergen)
         <AppText variant="label" style={styles.name}>
           {allergen.name}
         </AppText>
-        {notes.length > 0 && (
+        {note !== '' && (
           <AppText variant="caption" secondary>
-            {notes.join(' · ')}
+            {note}
           </AppText>
         )}
       </View>
