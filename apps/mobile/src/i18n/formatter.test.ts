@@ -18,3 +18,10 @@ it.each([
 ])('formats the timestamp %s as "%s"', (instant, expected) => {
   expect(formatters.en.formatTimestamp(instant, now)).toBe(expected);
 });
+
+it('names the time zone of a timestamp on a phone in London', () => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(-60);
+  expect(formatters.en.formatTimestamp('2026-08-28T07:00:00Z', now)).toBe(
+    'today at 09:00 Croatian time',
+  );
+});

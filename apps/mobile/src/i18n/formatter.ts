@@ -5,7 +5,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
 import { shiftDate } from '@/time/calendar-date';
-import { formatZagrebTime, getZagrebDate, type Instant } from '@/time/zagreb-time';
+import {
+  formatZagrebTime,
+  getZagrebDate,
+  isDeviceOnZagrebTime,
+  type Instant,
+} from '@/time/zagreb-time';
 
 import { getLanguage, i18n, type Language } from './i18n';
 import type { en } from './locales/en';
@@ -20,7 +25,10 @@ export interface Formatter {
   formatDate: (date: string, style: DateStyle) => string;
   /** Returns the name of `month` (1 to 12) as written inside a sentence. */
   formatMonth: (month: number, width: 'short' | 'long') => string;
-  /** Returns "today at 08:00", "yesterday at 22:00" or "7 Jan at 08:00", in Zagreb time. */
+  /**
+   * Returns "today at 08:00", "yesterday at 22:00" or "7 Jan at 08:00", in Zagreb time. It names
+   * that time zone when the phone is in another one.
+   */
   formatTimestamp: (instant: Instant, now: number) => string;
 }
 
@@ -45,7 +53,10 @@ function createFormatter(language: Language): Formatter {
     formatTimestamp: (instant, now) => {
       const date = getZagrebDate(instant);
       const today = getZagrebDate(now);
-      const time = formatZagrebTime(instant);
+      const clockTime = formatZagrebTime(instant);
+      const time = isDeviceOnZagrebTime(instant)
+        ? clockTime
+        : t('timestamp.withTimeZone', { time: clockTime });
       if (date === today) return t('timestamp.today', { time });
       if (date === shiftDate(today, -1)) return t('timestamp.yesterday', { time });
       const isThisYear = date.slice(0, 4) === today.slice(0, 4);

@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, minutesInHour } from 'date-fns/constants';
 
 /** Epoch milliseconds or an ISO 8601 timestamp. */
 export type Instant = number | string;
@@ -35,4 +35,10 @@ export function getZagrebInstant(date: string, hour: number): number {
   const sameClockTimeInUtc = Date.parse(date) + hour * millisecondsInHour;
   const standardTimeInstant = new Date(sameClockTimeInUtc - millisecondsInHour);
   return sameClockTimeInUtc - getOffsetHours(standardTimeInstant) * millisecondsInHour;
+}
+
+/** True when the phone's UTC offset at `instant` equals Zagreb's. */
+export function isDeviceOnZagrebTime(instant: Instant): boolean {
+  const date = new Date(instant);
+  return -date.getTimezoneOffset() === getOffsetHours(date) * minutesInHour;
 }

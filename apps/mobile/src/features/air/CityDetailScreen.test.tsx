@@ -62,6 +62,15 @@ it('announces a missing hour as no reading', async () => {
   });
 });
 
+it('draws an hour without particles unlike a complete hour of the same index', async () => {
+  const partialReading = createReading({ time: '2026-08-28T05:00:00Z', partial: true });
+  mockHistory({ readings: [partialReading, createReading()] });
+  await renderApp({ url: '/city/osijek' });
+  const [partialBar, completeBar] = screen.getAllByTestId('chart-bar');
+  expect(partialBar.props.fill).not.toEqual(completeBar.props.fill);
+  expect(screen.getByText('Particles not measured')).toBeOnTheScreen();
+});
+
 it('draws no chart for a pollutant without measurements', async () => {
   await renderApp({ url: '/city/osijek' });
   selectOption('SO₂');

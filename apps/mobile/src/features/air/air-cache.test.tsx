@@ -50,6 +50,14 @@ it.each([
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /2 of 6/ });
 });
 
+it('keeps the cached readings and shows the banner after an empty list', async () => {
+  await renderApp();
+  mockResponse('/air/current', []);
+  await restartApp();
+  expect(screen.getByText(CACHED_PM25_VALUE)).toBeOnTheScreen();
+  expect(screen.getByText(STALE_BANNER)).toBeOnTheScreen();
+});
+
 it('turns an open screen stale at 12:01 without a request', async () => {
   mockResponse('/air/current', [createReading({ time: '2026-08-28T07:00:00Z' })]);
   await renderApp({ now: '2026-08-28T12:00:00+02:00' });

@@ -4,20 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api/connectivity';
 import { useRefresh } from '@/api/use-refresh';
+import type { IconName } from '@/components/Icon';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { useFormatter } from '@/i18n/formatter';
 import { usePalette } from '@/theme/theme';
 import { useNow } from '@/time/use-now';
 
+import { findFreshnessCause, type FreshnessCause } from './freshness-cause';
 import { statusQuery } from './status-queries';
 
-const CAUSE_ICONS = {
+const CAUSE_ICONS: Record<FreshnessCause, IconName> = {
   offline: 'cloud-offline-outline',
   server: 'alert-circle-outline',
+  updating: 'time-outline',
   outage: 'warning-outline',
   delayed: 'time-outline',
-} as const;
+};
 
 interface FreshnessBannerProps {
   feed: 'air' | 'pollen';
@@ -27,7 +30,7 @@ interface FreshnessBannerProps {
   isStale: boolean;
 }
 
-/** Explains why the shown data may be out of date. Renders nothing when all is well. */
+/** Explains why the shown data may be out of date. Renders nothing for current data. */
 export function FreshnessBanner({
   feed,
   query,
@@ -39,16 +42,15 @@ export function FreshnessBanner({
   const now = useNow();
   const isOnline = useIsOnline();
   const refresh = useRefresh([feed, 'status']);
-  const isFeedFailing = useQuery(statusQuery).data?.feeds[feed].failing;
+  const isFeedFailing = useQuery(statusQuery).data?.feeds[feed].failing ?? false;
 
-  function findCause(): keyof typeof CAUSE_ICONS | undefined {
-    if (!isOnline) return 'offline';
-    if (query.isError) return 'server';
-    if (isFeedFailing) return 'outage';
-    return isStale ? 'delayed' : undefined;
-  }
-
-  const cause = findCause();
+  const cause = findFreshnessCause({
+    isOnline,
+    hasRequestFailed: query.isError,
+    isFeedFailing,
+    isStale,
+    responseAgeMs: now - query.dataUpdatedAt,
+  });
   if (!cause || query.data === undefined) return null;
 
   const sentences = [t(`freshness.${cause}`)];

@@ -15,6 +15,7 @@ export const en = {
     today: 'today at {{time}}',
     yesterday: 'yesterday at {{time}}',
     earlier: '{{date}} at {{time}}',
+    withTimeZone: '{{time}} Croatian time',
   },
   datePattern: {
     short: 'd MMM',
@@ -59,6 +60,7 @@ export const en = {
     staleTitle: 'Data may be out of date',
     offline: 'You’re offline.',
     server: 'Lahor isn’t responding right now.',
+    updating: 'Checking for newer measurements…',
     outage: 'The official source is unavailable right now.',
     delayed: 'No newer measurement has been published.',
     lastUpdated: 'Last updated {{timestamp}}.',

@@ -15,6 +15,7 @@ export const hr = {
     today: 'danas u {{time}}',
     yesterday: 'jučer u {{time}}',
     earlier: '{{date}} u {{time}}',
+    withTimeZone: '{{time}} po hrvatskom vremenu',
   },
   datePattern: {
     short: 'd. M.',
@@ -59,6 +60,7 @@ export const hr = {
     staleTitle: 'Podaci su možda zastarjeli',
     offline: 'Niste povezani s internetom.',
     server: 'Lahor trenutačno ne odgovara.',
+    updating: 'Provjeravamo ima li novijih mjerenja…',
     outage: 'Službeni izvor trenutačno nije dostupan.',
     delayed: 'Novije mjerenje nije objavljeno.',
     lastUpdated: 'Ažurirano {{timestamp}}.',
@@ -67,6 +69,6 @@ export const hr = {
   crash: {
     title: 'Nešto je pošlo po zlu',
     message:
-      'Vaš dnevnik i postavke netaknuti su. Pokušajte ponovno ili zatvorite pa otvorite Lahor.',
+      'Vaš dnevnik i postavke ostali su sačuvani. Pokušajte ponovno ili iznova pokrenite Lahor.',
   },
 };

@@ -17,8 +17,10 @@ export const CHART_SKELETON_HEIGHT = 200;
 
 const INDEX_TICKS = [0, 2, 4, 6];
 
-function createBar({ value, band }: BandedValue, palette: Palette): ChartBar {
-  return { value, tone: palette.air[band] };
+/** A partial index is outlined, so that a failed particle sensor does not look like cleaner air. */
+function createBar({ value, band }: BandedValue, palette: Palette, isPartial = false): ChartBar {
+  const tone = palette.air[band];
+  return { value, tone: isPartial ? { fill: tone.tint, outline: tone.onTint } : tone };
 }
 
 function createReadoutPoint(
@@ -33,7 +35,7 @@ function createReadoutPoint(
   const bandLabel = measurement ? t(`common:band.${measurement.band}`) : t('pollutants.noReading');
   return {
     ...point,
-    bar: measurement && createBar(measurement, palette),
+    bar: measurement && createBar(measurement, palette, point.isPartial),
     backgroundBar: maximum && createBar(maximum, palette),
     lineValue: point.runningMean,
     description: joinPhrases(
@@ -72,6 +74,9 @@ export function HistoryChart({
       />
     );
   }
+  const partialLabel = points.some(({ isPartial }) => isPartial)
+    ? text.t('common:particlesNotMeasured')
+    : undefined;
   return (
     <>
       <BarChart
@@ -81,7 +86,7 @@ export function HistoryChart({
         line={{ color: palette.text }}
         renderReadout={(point) => <HistoryReadout point={point} />}
       />
-      {legendLabels && <HistoryLegend labels={legendLabels} />}
+      <HistoryLegend labels={{ ...legendLabels, outlinedBar: partialLabel }} />
     </>
   );
 }

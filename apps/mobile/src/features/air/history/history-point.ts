@@ -14,6 +14,8 @@ export interface HistoryValues {
   /** The day's highest hourly value. */
   maximum?: BandedValue;
   runningMean?: number;
+  /** True for an index without particles. */
+  isPartial?: boolean;
   /** A second fact for the readout. */
   detail?: string;
 }

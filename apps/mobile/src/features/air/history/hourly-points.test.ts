@@ -58,5 +58,8 @@ it('does not chart a gas value that was carried over from an earlier hour', () =
 });
 
 it('marks the index of a partial hour', () => {
-  expect(buildPoints([createPartialReading()]).at(-1).detail).toBe('Particles not measured');
+  expect(buildPoints([createPartialReading()]).at(-1)).toMatchObject({
+    isPartial: true,
+    detail: 'Particles not measured',
+  });
 });

@@ -14,6 +14,7 @@ function getHourValues(reading: AirReading, measure: Measure, text: AirText): Hi
   if (measure === 'index') {
     return {
       measurement: { value: reading.eaqi, band: reading.band },
+      isPartial: reading.partial,
       detail: reading.partial
         ? t('common:particlesNotMeasured')
         : t(`${POLLUTANT_MESSAGE_KEYS[reading.mainPollutant]}.main`),

@@ -36,7 +36,10 @@ it('gives a pollutant its mean and its maximum, each with its own band', () => {
 
 it('marks the index of a day without particles', () => {
   const day = createTrendDay(TODAY, { pollutants: {} });
-  expect(buildPoints([day]).at(-1).detail).toBe('Particles not measured');
+  expect(buildPoints([day]).at(-1)).toMatchObject({
+    isPartial: true,
+    detail: 'Particles not measured',
+  });
 });
 
 it.each([

@@ -17,6 +17,7 @@ function getDayValues(day: AirTrendDay, measure: Measure, text: AirText): Histor
     );
     return {
       measurement: { value: day.eaqi, band: day.band },
+      isPartial: !hasParticles,
       detail: hasParticles
         ? t('history.hourCount', { count: day.hourCount })
         : t('common:particlesNotMeasured'),

@@ -12,7 +12,7 @@ export const hr = {
   unknownCity: {
     title: 'Grad nije pronađen',
     message: 'Tog grada nema na Lahorovu popisu.',
-    action: 'Odaberi moj grad',
+    action: 'Odaberi grad',
   },
   spike: {
     fresh: 'Znatno lošije u zadnjem satu',
@@ -149,7 +149,7 @@ export const hr = {
     },
     sources: 'Izvori podataka',
     stations: {
-      title: 'Vrijedi najviša vrijednost',
+      title: 'Računa se najviša vrijednost',
       message:
         'Ako grad ima više postaja, za svaku se tvar prikazuje najviša izmjerena vrijednost.',
     },

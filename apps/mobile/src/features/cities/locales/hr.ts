@@ -24,7 +24,7 @@ export const hr = {
       message: 'Lahor radi i bez lokacije. Odaberite svoj grad s popisa.',
     },
     timeout: {
-      title: 'Traženje lokacije predugo traje',
+      title: 'Traženje lokacije trajalo je predugo',
       message: 'Odaberite svoj grad s popisa.',
     },
     unavailable: {

@@ -10,7 +10,7 @@ export const hr = {
     subtitle: 'Najviša današnja razina',
     noData: 'Bez podataka',
     noDataToday: 'Danas nema podataka o peludi',
-    offSeasonHint: 'Izvan sezone postaje rjeđe objavljuju podatke.',
+    offSeasonHint: 'Mjerne postaje izvan sezone rjeđe objavljuju podatke.',
     source: {
       measured: 'Izmjereno {{date}} · postaja {{station}}',
       forecast: 'Prognoza za {{date}} · postaja {{station}}',
