@@ -15,10 +15,17 @@ export function useConnectivityTracking(): void {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) =>
-      focusManager.setFocused(status === 'active'),
-    );
-    return () => subscription.remove();
+    const subscription = AppState.addEventListener('change', (status) => {
+      focusManager.setFocused(status === 'active');
+      // iOS reports no change of the connection to an app in the background.
+      if (status === 'active') void NetInfo.refresh();
+    });
+    return () => {
+      subscription.remove();
+      // Android can remount the app in a live process after its `active` event. A leftover
+      // unfocused state would then stop polling and pause every retry.
+      focusManager.setFocused(undefined);
+    };
   }, []);
 }
 

@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
@@ -22,6 +23,8 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
     Inter_500Medium,
     Inter_600SemiBold,
     Inter_700Bold,
+    // Otherwise the first screen is drawn without icons and shifts when their font arrives.
+    Ionicons,
   });
   const isSettled = status !== 'loading' && (areFontsLoaded || fontError !== null);
 

@@ -8,6 +8,7 @@ import { hasLoadFailed } from '@/api/query-state';
 import { useRefresh } from '@/api/use-refresh';
 import { EmptyView } from '@/components/EmptyView';
 import { ErrorView } from '@/components/ErrorView';
+import { KeyboardSpacer } from '@/components/KeyboardSpacer';
 import { ListCardCell } from '@/components/ListCard';
 import { LoadingView, SkeletonRows } from '@/components/LoadingView';
 import { useScrollProps } from '@/components/ScreenLayout';
@@ -62,6 +63,7 @@ export function CityList({
           ) : null
         }
         ListEmptyComponent={EmptyCityList}
+        ListFooterComponent={KeyboardSpacer}
         renderSectionHeader={({ section }) => (
           <SectionTitle title={t(`section.${section.key}`)} style={styles.sectionTitle} />
         )}
