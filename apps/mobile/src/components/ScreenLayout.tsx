@@ -1,4 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +16,9 @@ import { TitleBar, type TitleBarProps } from './TitleBar';
 
 /** Keeps lines readable on a tablet or an unfolded phone. */
 export const MAX_CONTENT_WIDTH = 600;
+
+/** True once the user has scrolled the enclosing ScreenLayout. */
+export const HasScrolledContext = createContext(false);
 
 interface ScrollOptions {
   refresh?: Refresh;
@@ -60,6 +69,7 @@ export function ScreenLayout({
   ...titleBarProps
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const scrollProps = useScrollProps({
     refresh,
     hasBottomBar: titleBarProps.navigation === 'tab' || Boolean(footer),
@@ -71,8 +81,9 @@ export function ScreenLayout({
         <ScrollView
           {...scrollProps}
           contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
+          onScroll={() => setHasScrolled(true)}
         >
-          {children}
+          <HasScrolledContext value={hasScrolled}>{children}</HasScrolledContext>
         </ScrollView>
       ) : (
         <View style={styles.body}>{children}</View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { usePalette } from '@/theme/theme';
 import { cornerRadius, spacing, textStyles } from '@/theme/tokens';
@@ -24,7 +24,10 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.textSecondary}
-        selectionColor={palette.primary}
+        // Android draws this colour opaque behind selected text.
+        selectionColor={Platform.select({ ios: palette.primary })}
+        cursorColor={palette.primary}
+        selectionHandleColor={palette.primary}
         value={value}
         onChangeText={onChangeText}
         autoCorrect={false}

@@ -81,7 +81,7 @@ export function AirScreen(): ReactElement {
           <AirShortcuts cityId={cityAir.city.id} />
         </>
       )}
-      <SponsorSlot screen="air" />
+      {cityAir.status !== 'loading' && <SponsorSlot screen="air" />}
     </ScreenLayout>
   );
 }
