@@ -6,7 +6,7 @@ export interface CheckMeasurement {
   peakMemoryMb: number;
 }
 
-export interface AlertCheckProcess {
+interface AlertCheckProcess {
   /** Settles when the process has ended. Rejects if the check did not finish. */
   completion: Promise<CheckMeasurement>;
   kill: () => void;
@@ -26,8 +26,9 @@ export function startAlertCheckProcess(
     if ('durationMs' in message) measurement = message as CheckMeasurement;
   });
   const completion = once(child, 'close').then(() => {
-    if (!measurement)
+    if (!measurement) {
       throw new Error(`Alert check ended with ${child.signalCode ?? child.exitCode}`);
+    }
     return measurement;
   });
   return { completion, kill: () => child.kill('SIGKILL') };

@@ -40,8 +40,9 @@ export function createControlRouter(
   router.post('/dev/air-level', async (request, response) => {
     const { cityId, poor } = parseInput(airLevelSchema, request.body);
     const { airCityId } = getCity(cityId);
-    if (!airCityId)
+    if (!airCityId) {
       throw new ProblemError(400, `cityId: ${cityId} has no station nearby`, 'cityId');
+    }
     network.setPoor(airCityId, poor);
     await jobs.ingestAir('all');
     await jobs.checkAlerts();

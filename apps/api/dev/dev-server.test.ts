@@ -53,10 +53,13 @@ async function switchScenario(change: Partial<Scenario>) {
   });
 }
 
-it.each(Object.entries(LAUNCH_LISTS))('fills %s as its schema says', async (path, itemSchema) => {
-  const response = await client.get(path).expect(200);
-  expect(itemSchema.array().nonempty().parse(response.body)).toEqual(response.body);
-});
+it.each(Object.entries(LAUNCH_LISTS))(
+  'serves a non-empty %s that matches its schema',
+  async (path, itemSchema) => {
+    const response = await client.get(path).expect(200);
+    expect(itemSchema.array().nonempty().parse(response.body)).toEqual(response.body);
+  },
+);
 
 it('sends everything that the app requests at launch in under 12 kB of gzip', async () => {
   let byteCount = 0;

@@ -16,13 +16,13 @@ import { DEFAULT_SCENARIO } from './scenario.js';
 
 const STAND_IN_TIMEOUT_MS = 2000;
 
-export interface DevServer extends Pick<Runtime, 'startSchedules' | 'stop'> {
+interface DevServer extends Pick<Runtime, 'startSchedules' | 'stop'> {
   port: number;
 }
 
 /**
  * Runs the production ingest, database and routes against the stand-ins. It listens only after
- * the first ingest, so a server that responds is also filled.
+ * the first ingest, so the first response already has data.
  */
 export async function startDevServer(
   config: Config,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { PushSender, SendOptions, SendResult } from '../src/alerts/push-sender.js';
 
-export interface RecordedSend extends SendOptions {
+interface RecordedSend extends SendOptions {
   id: string;
   token: string;
   title: string;

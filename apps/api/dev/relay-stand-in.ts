@@ -9,9 +9,9 @@ const notificationSchema = z.looseObject({
 
 const requestSchema = z.object({ notifications: z.array(notificationSchema).min(1).max(100) });
 
-export type RelayNotification = z.infer<typeof notificationSchema>;
+type RelayNotification = z.infer<typeof notificationSchema>;
 
-export interface RelayBehavior {
+interface RelayBehavior {
   /** The response waits for this promise. */
   onRequest?: () => Promise<unknown>;
   /** The error text of each token that the platform refuses. */

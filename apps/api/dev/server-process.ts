@@ -35,8 +35,9 @@ export async function startServerProcess(
     const line = logLines.find((candidate) => candidate.includes(text));
     if (line) return line;
     const nextLine = await Promise.race([once(logReader, 'line'), exit.then(() => null)]);
-    if (!nextLine)
+    if (!nextLine) {
       throw new Error(`Server exited without logging ${text}:\n${logLines.join('\n')}`);
+    }
     return waitForLog(text);
   }
 

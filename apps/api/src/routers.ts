@@ -12,7 +12,7 @@ import type { SponsorCatalog } from './sponsors/load-sponsors.js';
 import { createSponsorsRouter } from './sponsors/router.js';
 import { createStatusRouter } from './status/router.js';
 
-/** What differs between the production entry and the dev entry. */
+/** The dependencies that differ between the production entry and the dev entry. */
 export interface Adapters {
   sponsors: SponsorCatalog;
   /** Null makes alerts unavailable. */

@@ -14,7 +14,7 @@ import { listSchedules } from './jobs/schedules.js';
 import type { Logger } from './logger.js';
 import { createApiRouters, type Adapters } from './routers.js';
 
-export interface RuntimeOptions extends Adapters {
+interface RuntimeOptions extends Adapters {
   config: Config;
   logger: Logger;
   getNow: () => Date;

@@ -8,7 +8,8 @@ import type { PushSender } from '../src/alerts/push-sender.js';
 import { MODERATE_AIR, POOR_AIR, setUpAlertTest, VERY_POOR_AIR } from './alert-fixtures.js';
 import { startStubServer } from './stub-server.js';
 
-const { context, subscribe, saveAirReading, runCheckAt, checkAirAt } = await setUpAlertTest();
+const { context, storeSubscription, saveAirReading, runCheckAt, checkAirAt } =
+  await setUpAlertTest();
 const CHECK_TIME = '2027-01-15T11:00+01:00';
 const SUBSCRIPTION_COUNT = 3 * SUBSCRIPTION_PAGE_SIZE;
 
@@ -28,7 +29,7 @@ async function runTwoInstances() {
 }
 
 it('sends one notification for bands 3, 4, 4, 3, 5 with a restart and two overlapping checks', async () => {
-  await subscribe();
+  await storeSubscription();
   const sends: unknown[] = await checkAirAt('2027-01-15T10:00+01:00', MODERATE_AIR);
   await saveAirReading(CHECK_TIME, POOR_AIR);
   sends.push(...(await runTwoInstances()));

@@ -45,7 +45,7 @@ export function buildSubscription({
 export async function setUpAlertTest() {
   const context = await setUpTestContext();
 
-  function subscribe(overrides?: SubscriptionOverrides, language: Language = 'en') {
+  function storeSubscription(overrides?: SubscriptionOverrides, language: Language = 'en') {
     return saveSubscription(
       context.database,
       buildSubscription(overrides),
@@ -72,5 +72,5 @@ export async function setUpAlertTest() {
     return runCheckAt(time);
   }
 
-  return { context, subscribe, saveAirReading, runCheckAt, checkAirAt };
+  return { context, storeSubscription, saveAirReading, runCheckAt, checkAirAt };
 }

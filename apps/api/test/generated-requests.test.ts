@@ -39,8 +39,9 @@ function assertNoServerError<T>(input: fc.Arbitrary<T>, sendRequest: (value: T) 
   const property = fc.asyncProperty(input, async (value) => {
     const response = await sendRequest(value);
     expect(response.status).toBeLessThan(500);
-    if (response.status >= 400)
+    if (response.status >= 400) {
       expect(problemSchema.parse(response.body).status).toBe(response.status);
+    }
   });
   return fc.assert(property, { seed: 7, numRuns: 200 });
 }

@@ -37,8 +37,9 @@ function listExportRows(
   const endTime = addDays(query.vrijemeDo, 1).getTime();
   for (let time = query.vrijemeOd.getTime() + HOUR_MS; time <= endTime; time += HOUR_MS) {
     const value = source.getValue(series, time);
-    if (value !== undefined)
+    if (value !== undefined) {
       rows.push({ vrijednost: value, mjernaJedinica: 'µg/m3', vrijeme: time });
+    }
   }
   return rows.slice(0, MAX_ROW_COUNT);
 }

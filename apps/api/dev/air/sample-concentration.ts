@@ -38,7 +38,7 @@ const DAILY_CYCLES = {
 
 const NOISE_AMPLITUDE = 0.1;
 
-export interface SamplePoint {
+interface SamplePoint {
   city: City;
   pollutant: PollutantCode;
   time: number;
@@ -63,7 +63,7 @@ function generateNoise(seed: number): number {
 
 /**
  * Returns the concentration without its daily cycle. Episodes are placed relative to `startTime`,
- * so the sample has an eventful history and the same current bands whenever it starts.
+ * so the sample has the same history and current bands whenever it starts.
  */
 export function generateDailyLevel(
   { city, pollutant, time }: SamplePoint,

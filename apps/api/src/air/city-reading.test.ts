@@ -74,12 +74,12 @@ describe('a city reading', () => {
   it.each([
     [2, 'very_poor'],
     [3, 'good'],
-  ])('with a smog sensor %d hours late is %s', (hourCount, band) => {
-    const smog = buildSeries('PM2.5', TIME, [
+  ])('with its worst series %d hours late is %s', (hourCount, band) => {
+    const lateSeries = buildSeries('PM2.5', TIME, [
       ...repeatValue(60, 24),
       ...repeatValue(null, hourCount),
     ]);
-    expect(calculateReading(smog, buildSeries('NO2', TIME, [10]))?.band).toBe(band);
+    expect(calculateReading(lateSeries, buildSeries('NO2', TIME, [10]))?.band).toBe(band);
   });
 
   it("carries a late sensor's newest value, not its highest", () => {
@@ -125,7 +125,7 @@ describe('the last hour', () => {
   });
 });
 
-it('keeps both hours that read 02:00 when the clocks go back', () => {
+it('keeps both hours that read 02:00 at the end of daylight saving time', () => {
   const readings = calculateCityReadings(
     'zagreb',
     [buildSeries('NO2', '2027-10-31T01:00:00Z', [10, 20])],

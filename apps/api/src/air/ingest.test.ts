@@ -137,7 +137,7 @@ describe('failures', () => {
       { intercept: failRequests('export', 200) },
       '1 of 1 air series failed',
     ],
-    ['an empty catalogue', { series: [] }, 'to list our stations'],
+    ['an empty catalogue', { series: [] }, 'to list a station of stations.csv'],
     ['empty series', { getValue: () => undefined }, 'has a fresh value'],
     ['only error codes', { getValue: () => -999 }, 'has a fresh value'],
   ])('by %s are reported and replace nothing', async (_name, options, message) => {

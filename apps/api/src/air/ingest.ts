@@ -85,23 +85,25 @@ export async function ingestAir(
 
   let failureCount = 0;
   // A series that is not requested is up to date.
-  let freshCount = catalog.length - requests.length;
+  let freshSeriesCount = catalog.length - requests.length;
   for (const cityId of new Set(requests.map(({ series }) => series.station.cityId))) {
     const citySeries: MeasuredSeries[] = [];
     for (const request of requests.filter(({ series }) => series.station.cityId === cityId)) {
-      if (getNow().getTime() > deadline)
+      if (getNow().getTime() > deadline) {
         throw new Error(`Air ingest exceeded ${MAX_DURATION_MS} ms`);
+      }
       const series = await fetchSeries(context, portal, request);
       if (series) citySeries.push(series);
       else failureCount++;
     }
     await saveCityMeasurements(database, cityId, citySeries);
     responseCache.clear();
-    freshCount += citySeries.filter((series) => hasFreshValue(series, getNow())).length;
+    freshSeriesCount += citySeries.filter((series) => hasFreshValue(series, getNow())).length;
   }
 
   if (failureCount > catalog.length / 2) {
     throw new Error(`${failureCount} of ${catalog.length} air series failed`);
   }
-  if (freshCount === 0) throw new Error(`None of ${catalog.length} air series has a fresh value`);
+  if (freshSeriesCount === 0)
+    throw new Error(`None of ${catalog.length} air series has a fresh value`);
 }

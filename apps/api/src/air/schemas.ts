@@ -7,7 +7,7 @@ export const POLLUTANT_CODES = ['PM2.5', 'PM10', 'NO2', 'O3', 'SO2'] as const;
 export const CONCENTRATION_UNIT = 'µg/m³';
 
 export const bandSchema = z.enum(BANDS).meta({ id: 'Band' });
-export const pollutantCodeSchema = z.enum(POLLUTANT_CODES).meta({ id: 'PollutantCode' });
+const pollutantCodeSchema = z.enum(POLLUTANT_CODES).meta({ id: 'PollutantCode' });
 const unitSchema = z.literal(CONCENTRATION_UNIT);
 const eaqiSchema = z.int().min(1).max(BANDS.length);
 

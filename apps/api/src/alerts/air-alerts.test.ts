@@ -8,9 +8,10 @@ import {
 } from '../../test/alert-fixtures.js';
 import { deleteSubscription } from './subscription-repository.js';
 
-const { context, subscribe, saveAirReading, runCheckAt, checkAirAt } = await setUpAlertTest();
+const { context, storeSubscription, saveAirReading, runCheckAt, checkAirAt } =
+  await setUpAlertTest();
 
-beforeEach(() => subscribe());
+beforeEach(() => storeSubscription());
 
 it('acceptance 9: a rise to Poor sends one notification, and a second rise that day none', async () => {
   const sends = [
@@ -30,7 +31,7 @@ it('acceptance 9: a rise to Poor sends one notification, and a second rise that 
 });
 
 it("writes the message in the subscriber's language", async () => {
-  await subscribe({}, 'hr');
+  await storeSubscription({}, 'hr');
   expect(await checkAirAt('2027-01-15T10:00+01:00', VERY_POOR_AIR)).toMatchObject([
     { title: 'Zagreb · Kvaliteta zraka: Vrlo loše' },
   ]);
@@ -47,13 +48,13 @@ it.each([
 it.each(['very_poor', null] as const)(
   'sends nothing for Poor with the threshold %s',
   async (airBand) => {
-    await subscribe({ thresholds: { airBand } });
+    await storeSubscription({ thresholds: { airBand } });
     expect(await checkAirAt('2027-01-15T10:00+01:00', POOR_AIR)).toEqual([]);
   },
 );
 
 it('names the nearest monitored city for a city without a station', async () => {
-  await subscribe({ cityId: 'samobor' });
+  await storeSubscription({ cityId: 'samobor' });
   expect(await checkAirAt('2027-01-15T10:00+01:00', POOR_AIR)).toMatchObject([
     {
       title: 'Zagreb · Air quality: Poor',
@@ -93,7 +94,7 @@ describe('after an alert on 15 January', () => {
   });
 
   it('sends nothing the next day after the app renewed its subscription', async () => {
-    await subscribe();
+    await storeSubscription();
     expect(await checkAirAt('2027-01-16T10:00+01:00', POOR_AIR)).toEqual([]);
   });
 
@@ -103,7 +104,7 @@ describe('after an alert on 15 January', () => {
   });
 
   it('defers a second rise until the Zagreb date changes', async () => {
-    await subscribe({ thresholds: { quietFrom: '00:00', quietTo: '00:00' } });
+    await storeSubscription({ thresholds: { quietFrom: '00:00', quietTo: '00:00' } });
     await checkAirAt('2027-01-15T20:00+01:00', MODERATE_AIR);
     expect(await checkAirAt('2027-01-15T23:00+01:00', POOR_AIR)).toEqual([]);
     expect(await runCheckAt('2027-01-16T00:00+01:00')).toHaveLength(1);
@@ -111,7 +112,7 @@ describe('after an alert on 15 January', () => {
 
   it('keeps the daily limit after resubscribing', async () => {
     await deleteSubscription(context.database, INSTALL_ID);
-    await subscribe({ pushToken: 'android:new-token' });
+    await storeSubscription({ pushToken: 'android:new-token' });
     expect(await checkAirAt('2027-01-15T11:00+01:00', POOR_AIR)).toEqual([]);
   });
 
@@ -121,7 +122,7 @@ describe('after an alert on 15 January', () => {
   ])(
     'after a change of city, Poor air there on %s sends %i alerts',
     async (date, expectedCount) => {
-      await subscribe({ cityId: 'osijek', regionId: 'slavonia' });
+      await storeSubscription({ cityId: 'osijek', regionId: 'slavonia' });
       await saveAirReading(`${date}T11:00+01:00`, POOR_AIR, 'osijek');
       expect(await runCheckAt(`${date}T11:00+01:00`)).toHaveLength(expectedCount);
     },

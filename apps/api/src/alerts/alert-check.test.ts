@@ -6,12 +6,13 @@ import type { Alert } from './alert-plan.js';
 import { deleteExpiredAlertData } from './cleanup.js';
 import { alertLogs, subscriptions } from './tables.js';
 
-const { context, subscribe, saveAirReading, runCheckAt, checkAirAt } = await setUpAlertTest();
+const { context, storeSubscription, saveAirReading, runCheckAt, checkAirAt } =
+  await setUpAlertTest();
 const { database } = context;
 const CHECK_TIME = '2027-01-15T12:00+01:00';
 
 beforeEach(async () => {
-  await subscribe();
+  await storeSubscription();
   await saveAirReading(CHECK_TIME, POOR_AIR);
 });
 
@@ -30,7 +31,7 @@ describe('delivery', () => {
   it('alerts a token that replaced the unregistered one during the send', async () => {
     await runAlertCheck(context, {
       async send() {
-        await subscribe({ pushToken: 'android:new-token' });
+        await storeSubscription({ pushToken: 'android:new-token' });
         return 'unregistered';
       },
     });

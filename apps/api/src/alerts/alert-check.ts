@@ -47,7 +47,7 @@ async function sendAlerts(sender: PushSender, alerts: readonly Alert[]): Promise
   return alertsByResult;
 }
 
-async function checkPage(
+async function checkSubscriptionPage(
   { database, getNow }: ServerContext,
   sender: PushSender,
   conditions: Conditions,
@@ -83,7 +83,12 @@ export async function runAlertCheck(
   const totals = { deliveredCount: 0, failedCount: 0, unregisteredCount: 0 };
   let page = await listSubscriptionPage(database, SUBSCRIPTION_PAGE_SIZE);
   while (page.length > 0 && !signal?.aborted) {
-    const { delivered, failed, unregistered } = await checkPage(context, sender, conditions, page);
+    const { delivered, failed, unregistered } = await checkSubscriptionPage(
+      context,
+      sender,
+      conditions,
+      page,
+    );
     totals.deliveredCount += delivered.length;
     totals.failedCount += failed.length;
     totals.unregisteredCount += unregistered.length;

@@ -31,7 +31,7 @@ export interface Alert extends AlertContent {
   expiresAt: Date;
 }
 
-export interface AlertPlan {
+interface AlertPlan {
   /** The installations whose air episode is over, so that the next rise alerts them again. */
   endedEpisodeInstallIds: string[];
   /** The alerts whose condition holds. The daily limit applies later, when they are claimed. */

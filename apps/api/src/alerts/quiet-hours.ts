@@ -1,7 +1,7 @@
 const MINUTES_PER_DAY = 24 * 60;
 
 /** Zagreb clock times as HH:mm. The start is inclusive, the end exclusive; equal times mean none. */
-export interface QuietHours {
+interface QuietHours {
   quietFrom: string;
   quietTo: string;
 }

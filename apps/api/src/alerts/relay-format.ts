@@ -24,7 +24,7 @@ const relayResponseSchema = z.object({
     .nullish(),
 });
 
-export type Platform = keyof typeof PLATFORM_IDS;
+type Platform = keyof typeof PLATFORM_IDS;
 
 export interface PushMessage extends SendOptions {
   platform: Platform;
@@ -34,7 +34,7 @@ export interface PushMessage extends SendOptions {
   body: string;
 }
 
-export interface RelayOutcome {
+interface RelayOutcome {
   /** One result for each message of the request, in its order. */
   results: SendResult[];
   /** The distinct error texts of the refused messages. */

@@ -9,6 +9,6 @@ export function createArticlesRouter(
 ): Router {
   return Router().get('/articles', (request, response) => {
     const language = negotiateLanguage(request, response);
-    return responseCache.send(response, `articles:${language}`, () => articles[language]);
+    return responseCache.send(response, `articles/${language}`, () => articles[language]);
   });
 }

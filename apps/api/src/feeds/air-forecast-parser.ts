@@ -19,7 +19,7 @@ const descriptionSchema = z.union([
   z.object({ value: z.string() }).transform(({ value }) => value),
 ]);
 
-export interface ParsedForecast {
+interface ParsedForecast {
   cells: ForecastCell[];
   /** Placemarks without a polygon or a valid concentration. */
   skippedPlacemarkCount: number;
@@ -44,9 +44,9 @@ function parseConcentration(description: unknown): number | null {
   const html = descriptionSchema.safeParse(description).data ?? '';
   // The spaces keep the digits of adjacent elements from merging into one number.
   const text = load(html.replaceAll('<', ' <')).text();
-  const [, number, unit] = DESCRIPTION_PATTERN.exec(text) ?? [];
-  if (!number || !unit || !isConcentrationUnit(unit.replace(/\s/g, ''))) return null;
-  return normalizeConcentration(Number(number.replace(',', '.')));
+  const [, numberText, unit] = DESCRIPTION_PATTERN.exec(text) ?? [];
+  if (!numberText || !unit || !isConcentrationUnit(unit.replace(/\s/g, ''))) return null;
+  return normalizeConcentration(Number(numberText.replace(',', '.')));
 }
 
 function listPolygons(geometry: Geometry | null): Polygon[] {
@@ -63,9 +63,11 @@ export function parseForecastKmz(kmz: Uint8Array): ParsedForecast {
   for (const { geometry, properties } of features) {
     const value = parseConcentration(properties?.description);
     const polygons = listPolygons(geometry);
-    if (value === null || polygons.length === 0) parsed.skippedPlacemarkCount++;
-    else
-      parsed.cells.push(...polygons.map((polygon) => ({ polygon, bounds: bbox(polygon), value })));
+    if (value === null || polygons.length === 0) {
+      parsed.skippedPlacemarkCount++;
+      continue;
+    }
+    parsed.cells.push(...polygons.map((polygon) => ({ polygon, bounds: bbox(polygon), value })));
   }
   if (parsed.cells.length === 0) {
     throw new Error(`None of ${features.length} placemarks has a polygon and a concentration`);

@@ -47,7 +47,8 @@ export function parseSeriesCatalog(body: string): Series[] {
   ).filter(({ station, pollutant }) =>
     listedKeys.has(JSON.stringify([station.id, POLLUTANT_IDS[pollutant], RAW_HOURLY_TYPE_ID])),
   );
-  if (series.length === 0) throw new Error('Expected the series catalogue to list our stations');
+  if (series.length === 0)
+    throw new Error('Expected the series catalogue to list a station of stations.csv');
   return series;
 }
 

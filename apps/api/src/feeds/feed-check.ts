@@ -6,7 +6,7 @@ import type { AirPortal } from './air-portal.js';
 import type { FeedSources } from './feed-sources.js';
 import type { PollenFeed } from './pollen-feed.js';
 
-export interface CheckResult {
+interface CheckResult {
   subject: string;
   parsed: boolean;
   detail: string;

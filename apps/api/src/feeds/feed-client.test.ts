@@ -18,7 +18,7 @@ function startFaultyFeed(respond: Responder) {
   });
 }
 
-it('identifies itself', async () => {
+it('sends a User-Agent that names Lahor', async () => {
   const url = await startStubServer(({ headers }, response) => response.end(headers['user-agent']));
   expect(await client.fetchText(url)).toMatch(/^Lahor\//);
 });
@@ -71,7 +71,7 @@ it('rejects a request in progress when its signal is aborted', async () => {
   await expect(result).rejects.toSatisfy(isAbortError);
 });
 
-describe('on a fake clock', () => {
+describe('with fake timers', () => {
   beforeEach(() => {
     vi.useFakeTimers({ now: 0 });
   });

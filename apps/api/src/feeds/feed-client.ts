@@ -14,7 +14,7 @@ export interface FeedClient {
   fetchText: (url: URL | string) => Promise<string>;
 }
 
-export interface FeedClientOptions {
+interface FeedClientOptions {
   /** The minimum time between the starts of two requests, and the unit of the retry backoff. */
   requestIntervalMs: number;
   /** The limit for one attempt, from connecting to the last byte. */
@@ -77,7 +77,7 @@ export function createFeedClient(options: FeedClientOptions): FeedClient {
   return { fetchBytes, fetchText: async (url) => new TextDecoder().decode(await fetchBytes(url)) };
 }
 
-/** Returns whether a request was rejected by the client's `signal`, which is no feed failure. */
+/** Returns whether a request was rejected by the client's `signal`, which is not a feed failure. */
 export function isAbortError(error: unknown): boolean {
   return error instanceof Error && error.name === 'AbortError';
 }

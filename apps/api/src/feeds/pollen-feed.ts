@@ -2,7 +2,7 @@ import { REGIONS } from '../pollen/catalog.js';
 import type { FeedClient } from './feed-client.js';
 import { parsePollenPage, parseStationIds, type PollenPage } from './pollen-parser.js';
 
-export type StationResult = { regionId: string } & (PollenPage | { error: unknown });
+type StationResult = { regionId: string } & (PollenPage | { error: unknown });
 
 export interface PollenFeed {
   /** Returns one result for each region. Rejects only if the station selector cannot be read. */

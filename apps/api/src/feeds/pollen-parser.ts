@@ -90,8 +90,9 @@ export function parseStationIds(
     const stationId = $(option).attr('value');
     if (stationName && stationId) stationIds.set(stationName, stationId);
   }
-  if (stationIds.size === 0)
+  if (stationIds.size === 0) {
     throw new Error('Pollen page: select[name=title] has no known station');
+  }
   return stationIds;
 }
 

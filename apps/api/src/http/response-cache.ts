@@ -10,7 +10,7 @@ const MAX_ENTRY_COUNT = 1000;
 
 const compress = promisify(gzip);
 
-export interface EncodedBody {
+interface EncodedBody {
   json: Buffer;
   gzipped: Buffer;
   etag: string;

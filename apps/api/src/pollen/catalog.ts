@@ -39,7 +39,7 @@ const outlinesSchema = z.object({
 });
 
 type Names = z.infer<typeof namesSchema>;
-export type AllergenEntry = z.infer<typeof allergenEntrySchema>;
+type AllergenEntry = z.infer<typeof allergenEntrySchema>;
 export type RegionEntry = Omit<PollenRegion, 'name'> & Names;
 
 const outlines = readJsonDataFile('pollen-regions.geojson', outlinesSchema).features;

@@ -34,13 +34,13 @@ function ingestStations(stations: PageStation[]) {
   return ingestPages((stationId) => renderPollenPage(stations, stationId));
 }
 
-function listToday(regionId?: string) {
+function listTodayLevels(regionId?: string) {
   return listPollenLevels(context.database, { startDate: TODAY, endDate: TODAY, regionId });
 }
 
 it('stores the levels of all 7 regions', async () => {
   await ingestStations(buildStations(highMeasurement));
-  expect(await listToday()).toHaveLength(7);
+  expect(await listTodayLevels()).toHaveLength(7);
 });
 
 it('follows the station ids when a city is added', async () => {
@@ -49,7 +49,7 @@ it('follows the station ids when a city is added', async () => {
     buildStation('Bjelovar', highMeasurement),
     ...buildStations(lowMeasurement),
   ]);
-  expect(await listToday('central')).toMatchObject([{ level: 1, measured: true }]);
+  expect(await listTodayLevels('central')).toMatchObject([{ level: 1, measured: true }]);
 });
 
 it.each([
@@ -59,19 +59,19 @@ it.each([
 ])('%s', async (_title, firstDay, secondDay, level) => {
   await ingestStations(buildStations(firstDay));
   await ingestStations(buildStations(secondDay));
-  expect(await listToday('central')).toMatchObject([{ level, measured: true }]);
+  expect(await listTodayLevels('central')).toMatchObject([{ level, measured: true }]);
 });
 
 it('stores the other stations and logs the one that is missing', async () => {
   await ingestStations(buildStations(highMeasurement).slice(1));
-  expect(await listToday()).toHaveLength(6);
+  expect(await listTodayLevels()).toHaveLength(6);
   expect(context.logLines.join()).toContain('has no option Zagreb');
 });
 
 it("fails when every id returns one station's page, and stores only that station", async () => {
   const ingest = ingestPages(() => renderPollenPage(buildStations(highMeasurement), 1));
   await expect(ingest).rejects.toThrow('6 of 7 stations failed');
-  expect(await listToday()).toMatchObject([{ regionId: 'central' }]);
+  expect(await listTodayLevels()).toMatchObject([{ regionId: 'central' }]);
 });
 
 const emptyStations = REGIONS.map(({ stationName }) => ({ name: stationName, plants: [] }));
@@ -83,5 +83,5 @@ it.each([
 ])('fails on %s and keeps the stored levels', async (_description, renderPage) => {
   await ingestStations(buildStations(highMeasurement));
   await expect(ingestPages(renderPage)).rejects.toThrow(/^Pollen/);
-  expect(await listToday()).toHaveLength(7);
+  expect(await listTodayLevels()).toHaveLength(7);
 });

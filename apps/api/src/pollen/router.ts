@@ -26,18 +26,18 @@ export function createPollenRouter({ database, responseCache, getNow }: ServerCo
 
   router.get('/allergens', (request, response) => {
     const language = negotiateLanguage(request, response);
-    return responseCache.send(response, `allergens:${language}`, () => listAllergens(language));
+    return responseCache.send(response, `allergens/${language}`, () => listAllergens(language));
   });
 
   router.get('/pollen/regions', (request, response) => {
     const language = negotiateLanguage(request, response);
-    return responseCache.send(response, `pollen-regions:${language}`, () => listRegions(language));
+    return responseCache.send(response, `pollen/regions/${language}`, () => listRegions(language));
   });
 
   router.get('/pollen/levels', (request, response) => {
     const query = parseInput(pollenLevelsQuerySchema, request.query);
     const regionId = query.regionId && getRegion(query.regionId).id;
-    return responseCache.send(response, `pollen-levels:${regionId ?? 'all'}`, () =>
+    return responseCache.send(response, `pollen/levels/${regionId ?? 'all'}`, () =>
       listPollenLevels(database, buildLevelFilter(formatZagrebDate(getNow()), regionId)),
     );
   });

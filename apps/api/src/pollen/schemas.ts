@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const allergenGroupSchema = z.enum(['tree', 'grass', 'weed']).meta({ id: 'AllergenGroup' });
+const allergenGroupSchema = z.enum(['tree', 'grass', 'weed']).meta({ id: 'AllergenGroup' });
 export const climateSchema = z.enum(['continental', 'coastal']).meta({ id: 'Climate' });
 const monthsSchema = z.array(z.int().min(1).max(12));
 

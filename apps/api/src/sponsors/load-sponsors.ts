@@ -35,8 +35,9 @@ export interface SponsorCatalog {
 function findImageViolation(imagePath: string): string | null {
   const size = statSync(imagePath, { throwIfNoEntry: false })?.size;
   if (size === undefined) return `image: ${imagePath} does not exist`;
-  if (size > MAX_IMAGE_BYTES)
-    return `image: expected at most ${MAX_IMAGE_BYTES} bytes, got ${size}`;
+  if (size > MAX_IMAGE_BYTES) {
+    return `image: expected at most ${MAX_IMAGE_BYTES} bytes, received ${size}`;
+  }
   return null;
 }
 

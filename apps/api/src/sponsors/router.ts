@@ -1,4 +1,3 @@
-import { isAfter } from 'date-fns/isAfter';
 import express, { Router } from 'express';
 import type { ServerContext } from '../context.js';
 import { negotiateLanguage, type Language } from '../http/language.js';
@@ -21,9 +20,9 @@ export function createSponsorsRouter(
     .get('/sponsors', (request, response) => {
       const { screen } = parseInput(sponsorsQuerySchema, request.query);
       const language = negotiateLanguage(request, response);
-      return responseCache.send(response, `sponsors:${screen}:${language}`, () =>
+      return responseCache.send(response, `sponsors/${screen}/${language}`, () =>
         cards
-          .filter((card) => card.screen === screen && isAfter(card.validTo, getNow()))
+          .filter((card) => card.screen === screen && new Date(card.validTo) > getNow())
           .map((card) => localizeCard(card, language)),
       );
     })
