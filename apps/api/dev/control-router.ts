@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getCity } from '../src/cities/catalog.js';
 import { parseInput } from '../src/http/parse-input.js';
 import { ProblemError } from '../src/http/problem.js';
+import { parseJsonBody } from '../src/middleware/json-body.js';
 import type { Runtime } from '../src/runtime.js';
 import type { SampleNetwork } from './air/sample-network.js';
 import { seedPollenHistory } from './pollen-stand-in.js';
@@ -16,7 +17,7 @@ export function createControlRouter(
   scenario: Scenario,
   network: SampleNetwork,
 ): Router {
-  const router = Router();
+  const router = Router().use('/dev', parseJsonBody);
 
   router.get('/dev/scenario', (_request, response) => {
     response.json(scenario);

@@ -27,18 +27,6 @@ describe('errors', () => {
       });
   });
 
-  it('name the body when it is malformed JSON', async () => {
-    const response = await createClient().post('/language').type('json').send('{"a":');
-    expect(response.body).toMatchObject({ status: 400, parameter: 'body' });
-  });
-
-  it('state the size limit of a body', async () => {
-    await createClient()
-      .post('/language')
-      .send({ text: 'x'.repeat(16_384) })
-      .expect(413, /at most 16384 bytes/);
-  });
-
   it('go to the log, not to the client, when unexpected', async () => {
     const logLines: string[] = [];
     const response = await createClient({}, logLines).get('/bug').expect(500);

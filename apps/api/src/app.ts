@@ -1,7 +1,7 @@
 import cors from 'cors';
 import express, { type Express, type Router } from 'express';
 import { rateLimit } from 'express-rate-limit';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 import type { Config } from './config.js';
 import { ProblemError } from './http/problem.js';
 import type { Logger } from './logger.js';
@@ -9,8 +9,19 @@ import { createErrorHandler } from './middleware/error-handler.js';
 import { createRequestLogger } from './middleware/request-logger.js';
 import { MINUTE_MS } from './time/zagreb-time.js';
 
-const MAX_BODY_SIZE = '16kb';
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+const SECURITY_HEADER_OPTIONS: HelmetOptions = {
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  // Everything served is public, and no request carries credentials.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  // These headers affect only HTML documents, which the server never sends.
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xXssProtection: false,
+};
 
 /** Returns an Express application that serves `routers` behind the shared middleware. */
 export function buildServer(config: Config, logger: Logger, routers: Router[]): Express {
@@ -21,11 +32,7 @@ export function buildServer(config: Config, logger: Logger, routers: Router[]): 
 
   app.use(
     createRequestLogger(logger),
-    helmet({
-      contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
-      // Everything served is public, and no request carries credentials.
-      crossOriginResourcePolicy: { policy: 'cross-origin' },
-    }),
+    helmet(SECURITY_HEADER_OPTIONS),
     cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS }),
     rateLimit({
       windowMs: MINUTE_MS,
@@ -41,7 +48,6 @@ export function buildServer(config: Config, logger: Logger, routers: Router[]): 
         );
       },
     }),
-    express.json({ limit: MAX_BODY_SIZE }),
   );
   app.use(routers);
   app.use((request) => {

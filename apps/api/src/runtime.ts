@@ -4,9 +4,8 @@ import type { Config } from './config.js';
 import type { ServerContext } from './context.js';
 import { closeDatabase, openDatabase } from './db/database.js';
 import { createFeedSources } from './feeds/feed-sources.js';
-import type { HttpListener } from './http/listen.js';
+import { startListening, type HttpListener } from './http/listen.js';
 import { createResponseCache } from './http/response-cache.js';
-import { serveExpress } from './http/serve-express.js';
 import { createJobRunner } from './jobs/job-runner.js';
 import { createJobs, type Jobs } from './jobs/jobs.js';
 import { startScheduler, type Scheduler } from './jobs/scheduler.js';
@@ -50,7 +49,7 @@ export function createRuntime({ config, logger, getNow, ...adapters }: RuntimeOp
     },
     async listen(leadingRouters = []) {
       const app = buildServer(config, logger, [...leadingRouters, ...apiRouters]);
-      listener = await serveExpress(app, config.PORT);
+      listener = await startListening(app, config.PORT);
       logger.info({ port: listener.port }, 'Server listening');
       return listener.port;
     },

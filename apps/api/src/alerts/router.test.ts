@@ -85,6 +85,15 @@ describe('POST /subscriptions', () => {
     expect(response.body).toMatchObject({ status, parameter });
   });
 
+  it('answers 400 and names the body for malformed JSON', async () => {
+    const response = await request(server).post('/subscriptions').type('json').send('{"a":');
+    expect(response.body).toMatchObject({ status: 400, parameter: 'body' });
+  });
+
+  it('answers 413 and states the limit for a body above 16 kB', async () => {
+    await postSubscription({ cityId: 'x'.repeat(16_384) }).expect(413, /at most 16384 bytes/);
+  });
+
   it('never answers a generated field value with a server error', async () => {
     const fieldName = fc.constantFrom(...Object.keys(subscription));
     const value = fc.oneof(

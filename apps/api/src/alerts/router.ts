@@ -3,6 +3,7 @@ import { getCity } from '../cities/catalog.js';
 import type { ServerContext } from '../context.js';
 import { negotiateLanguage } from '../http/language.js';
 import { parseInput } from '../http/parse-input.js';
+import { parseJsonBody } from '../middleware/json-body.js';
 import { getAllergen, getRegion } from '../pollen/catalog.js';
 import { installIdHeaderSchema, subscriptionSchema, type Subscription } from './schemas.js';
 import { deleteSubscription, saveSubscription } from './subscription-repository.js';
@@ -17,7 +18,7 @@ function assertKnownIds({ cityId, regionId, followedAllergenIds }: Subscription)
 export function createAlertsRouter({ database, getNow }: ServerContext): Router {
   const router = Router();
 
-  router.post('/subscriptions', async (request, response) => {
+  router.post('/subscriptions', parseJsonBody, async (request, response) => {
     const subscription = parseInput(subscriptionSchema, request.body);
     assertKnownIds(subscription);
     const { airBand, pollenLevel } = subscription.thresholds;

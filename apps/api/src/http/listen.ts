@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server, type ServerOptions } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 export interface HttpListener {
@@ -14,9 +14,8 @@ export async function startListening(
   handler: RequestListener,
   port: number,
   host?: string,
-  options: ServerOptions = {},
 ): Promise<HttpListener> {
-  const server = createServer(options, handler).listen(port, host);
+  const server = createServer(handler).listen(port, host);
   await once(server, 'listening');
   return {
     server,
