@@ -2,11 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { waitForRequests } from './render-app';
 
-async function pressElement(element) {
+async function pressAndWait(element) {
   fireEvent.press(element);
   await waitForRequests();
 }
 
-export const pressLabel = (label) => pressElement(screen.getByLabelText(label));
+export const pressElement = (role, name) => pressAndWait(screen.getByRole(role, { name }));
 
-export const pressText = (text) => pressElement(screen.getByText(text));
+export const pressLabel = (label) => pressAndWait(screen.getByLabelText(label));
+
+export const pressText = (text) => pressAndWait(screen.getByText(text));

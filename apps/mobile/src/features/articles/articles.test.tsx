@@ -3,7 +3,7 @@ import { openURL } from 'expo-linking';
 import { Image } from 'react-native';
 
 import { mockFailure, mockResponse } from '@test/api-server';
-import { pressElement } from '@test/press-element';
+import { pressElement } from '@test/press';
 import { pullToRefresh, renderApp, restartApp, setOnline } from '@test/render-app';
 
 jest.mock('expo-linking', () => ({

@@ -18,10 +18,11 @@ export function MarkdownText({
   variant = 'prose',
   weight,
   color,
+  secondary,
   ...textProps
 }: MarkdownTextProps): ReactElement {
   const palette = usePalette();
-  const inheritedProps = { variant, weight, color };
+  const inheritedProps = { variant, weight, color, secondary };
 
   function renderToken(rawToken: Token, index: number): ReactNode {
     const token = narrowToken(rawToken);

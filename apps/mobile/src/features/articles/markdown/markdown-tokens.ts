@@ -1,7 +1,7 @@
 import type { Token, Tokens } from 'react-native-marked';
 
 /** The tokens that are rendered. Raw HTML, images and everything else are omitted. */
-export type SupportedToken =
+type SupportedToken =
   | Tokens.Blockquote
   | Tokens.Br
   | Tokens.Em
