@@ -64,6 +64,21 @@ describe('completeConditions', () => {
     expect(completeCopies({ pollen }, { pollenLevels }).pollen).toEqual([pollen[0]]);
   });
 
+  it('adds an allergen that was measured after the others', () => {
+    const pollen = createPollenCopies({ grasses: 1 });
+    expect(completeCopies({ pollen }).pollen).toEqual(
+      createPollenCopies({ grasses: 1, ragweed: 3 }),
+    );
+  });
+
+  it('takes a higher index that a late sensor gives the same hours', () => {
+    expect(completeCopies({ air: createAirCopy(2) }).air.eaqi).toBe(4);
+  });
+
+  it('clears partial when particle values arrive for the same hours', () => {
+    expect(completeCopies({ air: createAirCopy(4, { partial: true }) }).air.partial).toBe(false);
+  });
+
   it('replaces part-day air with more hours', () => {
     expect(completeCopies({ air: createAirCopy(1, { hourCount: 9 }) }).air.eaqi).toBe(4);
   });

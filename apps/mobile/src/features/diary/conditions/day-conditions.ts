@@ -56,18 +56,22 @@ export function coversFullDay(air: AirCopy): boolean {
 }
 
 function mergePollen(copies: PollenCopy[], dayLevels: readonly PollenLevel[]): PollenCopy[] {
+  if (dayLevels.length === 0) return copies;
   const measuredCopies = copies.filter((copy) => copy.measured);
-  const isFinal = copies.length > 0 && measuredCopies.length === copies.length;
-  if (isFinal || dayLevels.length === 0) return copies;
-
   const newCopies = dayLevels
     .filter(({ allergenId }) => !measuredCopies.some((copy) => copy.allergenId === allergenId))
     .map(({ allergenId, level, measured }) => ({ allergenId, level, measured }));
   return [...measuredCopies, ...newCopies];
 }
 
+/** A sensor that reports late can raise the index or add particles without adding an hour. */
+function isSuperseded(copy: AirCopy, day: AirTrendDay): boolean {
+  if (day.hourCount !== copy.hourCount) return day.hourCount > copy.hourCount;
+  return day.eaqi > copy.eaqi || copy.partial;
+}
+
 function mergeAir(copy: AirCopy | null, city: City, day: AirTrendDay | undefined): AirCopy | null {
-  if (!day || (copy && copy.hourCount >= day.hourCount)) return copy;
+  if (!day || (copy && !isSuperseded(copy, day))) return copy;
   const { eaqi, band, hourCount, pollutants } = day;
   const partial = !pollutants['PM2.5'] && !pollutants.PM10;
   return { cityId: city.id, cityName: city.name, eaqi, band, hourCount, partial };
