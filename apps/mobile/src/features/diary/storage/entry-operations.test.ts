@@ -36,6 +36,13 @@ describe('saveEntry', () => {
     expect(await readStoredEntries()).toMatchObject([{ updatedAt: '2026-08-28T20:00:00.001Z' }]);
   });
 
+  it('keeps updatedAt when no field changes', async () => {
+    const entry = createEntry(TODAY);
+    await storeEntries([entry]);
+    await saveEntry(TODAY, { score: entry.score, symptoms: [] }, sources);
+    expect(await readStoredEntries()).toEqual([entry]);
+  });
+
   it('persists both of two concurrent saves in one month', async () => {
     await Promise.all([
       saveEntry(TODAY, { score: 1 }, sources),

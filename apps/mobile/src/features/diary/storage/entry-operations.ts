@@ -10,7 +10,7 @@ import { DEFAULT_ENTRY_DETAILS, type DiaryEntry, type EntryFields } from '../dia
 import { updateMonths } from './diary-store';
 
 /** Omitted fields keep their stored value. */
-export type EntryChanges = Pick<EntryFields, 'score'> & Partial<EntryFields>;
+type EntryChanges = Pick<EntryFields, 'score'> & Partial<EntryFields>;
 
 function createEntry(date: string, changes: EntryChanges, sources: ConditionSources): DiaryEntry {
   const today = getLocalDate(Date.now());
@@ -28,9 +28,11 @@ function createEntry(date: string, changes: EntryChanges, sources: ConditionSour
 }
 
 function editEntry(entry: DiaryEntry, changes: EntryChanges): DiaryEntry {
+  const editedEntry = { ...entry, ...changes };
+  if (JSON.stringify(editedEntry) === JSON.stringify(entry)) return entry;
   // `updatedAt` increases even after the clock is set back, so an older backup never wins an import.
   const updatedAt = new Date(Math.max(Date.now(), Date.parse(entry.updatedAt) + 1)).toISOString();
-  return { ...entry, ...changes, updatedAt };
+  return { ...editedEntry, updatedAt };
 }
 
 /** Replaces the entry of `date` with the result of `getReplacement`; undefined deletes it. */

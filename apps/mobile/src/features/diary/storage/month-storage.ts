@@ -14,7 +14,7 @@ export type MonthRow = { month: string; entries: DiaryEntry[] } & (
   { status: 'loaded' | 'failed' } | { status: 'corrupt'; text: string }
 );
 
-export interface CorruptText {
+interface CorruptText {
   month: string;
   text: string;
 }
