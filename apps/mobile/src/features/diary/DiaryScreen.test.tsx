@@ -97,8 +97,26 @@ describe('overview', () => {
     ]);
   });
 
+  it('lists the previous month on the first day of a month', async () => {
+    await storeEntries([createEntry('2026-08-31', { note: 'Yesterday' })]);
+    await renderApp({ url, now: '2026-09-01T09:00:00+02:00' });
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  });
+
+  it('advances a calendar that was paged back to the current month when that month ends', async () => {
+    await renderApp({ url, now: '2026-08-31T23:59:30+02:00' });
+    await pressLabel('Previous month');
+    await pressLabel('Next month');
+    await advanceTime(60_000);
+    await waitForRequests();
+    expect(screen.getByText('September 2026')).toBeOnTheScreen();
+  });
+
   it('appends the entries of the previous stored month', async () => {
-    await storeEntries([createEntry('2025-04-10', { note: 'Birch season' })]);
+    await storeEntries([
+      createEntry('2025-04-10', { note: 'Birch season' }),
+      createEntry('2026-08-27'),
+    ]);
     await renderApp({ url });
     await pressText('Show earlier entries');
     expect(screen.getByText('Birch season')).toBeOnTheScreen();
@@ -151,6 +169,14 @@ describe('entry form', () => {
         note: 'After football',
       },
     ]);
+  });
+
+  it('saves to the date that it opened with after midnight passes', async () => {
+    await renderApp({ url: formUrl, now: `${TODAY}T23:59:30+02:00` });
+    await pressLabel('2, Mild symptoms');
+    await advanceTime(60_000);
+    await pressLabel('Save entry');
+    expect(await readStoredEntries()).toMatchObject([{ date: TODAY, score: 2 }]);
   });
 
   it('requires a score', async () => {

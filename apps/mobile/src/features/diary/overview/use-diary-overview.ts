@@ -26,10 +26,17 @@ export interface DiaryOverview {
 export function useDiaryOverview(): DiaryOverview {
   const today = useToday();
   const storedMonths = useDiaryStore((state) => state.storedMonths);
+  const currentMonth = getMonth(today);
+  const currentRow = useDiaryStore((state) => state.rowsByMonth[currentMonth]);
+  // Undefined follows the current month, also when that changes on a mounted screen.
   const [selectedMonth, setSelectedMonth] = useState<string>();
-  const [earlierMonthCount, setEarlierMonthCount] = useState(0);
+  const [requestedMonthCount, setRequestedMonthCount] = useState(0);
 
-  const calendarMonth = selectedMonth ?? getMonth(today);
+  // Without the previous stored month, the list would be empty at the start of every month.
+  const needsPreviousMonth =
+    !selectedMonth && currentRow?.entries.every((entry) => entry.date === today);
+  const earlierMonthCount = Math.max(requestedMonthCount, needsPreviousMonth ? 1 : 0);
+  const calendarMonth = selectedMonth ?? currentMonth;
   const earlierMonths = storedMonths.filter((month) => month < calendarMonth).reverse();
   const listedMonths = [calendarMonth, ...earlierMonths.slice(0, earlierMonthCount)];
   const { rows } = useMonthRows(listMonths([today, ...listedMonths]));
@@ -38,16 +45,16 @@ export function useDiaryOverview(): DiaryOverview {
     today,
     calendarMonth,
     rows,
-    currentRow: rows.find((row) => row.month === getMonth(today)),
+    currentRow,
     listedEntries: listRowEntries(rows.filter((row) => listedMonths.includes(row.month)))
       .filter((entry) => entry.date !== today)
       .reverse(),
     isEmpty: storedMonths.length === 0,
     hasEarlierEntries: earlierMonths.length > earlierMonthCount,
     showMonth: (month) => {
-      setSelectedMonth(month);
-      setEarlierMonthCount(0);
+      setSelectedMonth(month === currentMonth ? undefined : month);
+      setRequestedMonthCount(0);
     },
-    showEarlierEntries: () => setEarlierMonthCount(earlierMonthCount + 1),
+    showEarlierEntries: () => setRequestedMonthCount(earlierMonthCount + 1),
   };
 }
