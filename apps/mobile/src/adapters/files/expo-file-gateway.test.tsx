@@ -29,14 +29,21 @@ function selectFile(content) {
 
 const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
+beforeEach(() => {
+  printToFileAsync.mockImplementation(async ({ html }) => createCacheFile('Print', `PDF ${html}`));
+});
 afterEach(() => Paths.cache.list().forEach((item) => item.delete()));
 
 it('shares the printed PDF under fileName', async () => {
-  printToFileAsync.mockImplementation(async ({ html }) => createCacheFile('Print', `PDF ${html}`));
   await gateway.sharePdf('report.pdf', '<p>Report</p>');
   expect(getSharedFile().name).toBe('report.pdf');
   expect(await getSharedFile().text()).toBe('PDF <p>Report</p>');
   expect(shareAsync.mock.lastCall[1].mimeType).toBe('application/pdf');
+});
+
+it('prints independently of the system font scale', async () => {
+  await gateway.sharePdf('report.pdf', '<p>Report</p>');
+  expect(printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
 });
 
 it('shares the latest JSON when fileName repeats', async () => {

@@ -12,6 +12,9 @@ const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPick
 /** In points. `margins` applies on iOS; Android takes them from the document's `@page` rule. */
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
+/** Android's WebView otherwise applies the system font scale, which breaks the table's columns. */
+const TEXT_ZOOM_PERCENT = 100;
+
 /** Mail, chat and editor apps often label a JSON file as text or as binary data. */
 const PICKABLE_MIME_TYPES = ['application/json', 'text/plain', 'application/octet-stream'];
 
@@ -25,7 +28,7 @@ function prepareExportFile(fileName: string): File {
 }
 
 async function sharePdf(fileName: string, html: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+  const { uri } = await printToFileAsync({ html, ...A4_PAGE, textZoom: TEXT_ZOOM_PERCENT });
   const file = prepareExportFile(fileName);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

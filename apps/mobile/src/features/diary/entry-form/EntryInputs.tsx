@@ -22,7 +22,7 @@ export function EntryInputs({ form }: { form: EntryFormState }): ReactElement {
   const palette = usePalette();
   const scoreErrorColor = form.error === 'scoreRequired' ? palette.error : undefined;
 
-  function toggleSymptom(toggledSymptom: Symptom): void {
+  function toggleSymptomSelection(toggledSymptom: Symptom): void {
     form.updateDraft({
       symptoms: SYMPTOMS.filter(
         (symptom) => symptoms.includes(symptom) !== (symptom === toggledSymptom),
@@ -48,7 +48,7 @@ export function EntryInputs({ form }: { form: EntryFormState }): ReactElement {
               role="checkbox"
               label={t(`symptom.${symptom}`)}
               selected={symptoms.includes(symptom)}
-              onPress={() => toggleSymptom(symptom)}
+              onPress={() => toggleSymptomSelection(symptom)}
             />
           ))}
         </View>

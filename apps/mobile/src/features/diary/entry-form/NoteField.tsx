@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -28,7 +28,11 @@ export function NoteField({ value, onChange }: NoteFieldProps): ReactElement {
         aria-label={t('form.note')}
         placeholder={t('form.notePlaceholder')}
         placeholderTextColor={palette.textSecondary}
-        selectionColor={palette.primary}
+        // Android draws `selectionColor` opaque, which would hide the selected text.
+        selectionColor={Platform.select({ ios: palette.primary })}
+        cursorColor={palette.primary}
+        selectionHandleColor={palette.primary}
+        autoComplete="off"
         value={value}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
