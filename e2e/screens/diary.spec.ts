@@ -134,3 +134,17 @@ captureDiary(
   { path: '/diary-export', interact: importFile('{"format":') },
   (text) => text.import.errorTitle,
 );
+captureDiary(
+  'diary-import-nothing-new',
+  {
+    path: '/diary-export',
+    interact: importFile(createBackupText(createSeasonEntries(shiftDate(today, 1), 3))),
+  },
+  (text) => text.import.nothingNewTitle,
+);
+
+captureDiary(
+  'diary-erase',
+  { path: '/more', interact: (page, text) => getButton(page, text.erase.action).click() },
+  (text) => text.erase.title,
+);

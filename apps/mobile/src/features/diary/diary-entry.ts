@@ -51,3 +51,7 @@ export const DEFAULT_ENTRY_DETAILS: Omit<EntryFields, 'score'> = {
 export function indexEntriesByDate(entries: readonly DiaryEntry[]): Map<string, DiaryEntry> {
   return new Map(entries.map((entry) => [entry.date, entry]));
 }
+
+export function listCityNames(entries: readonly DiaryEntry[]): string[] {
+  return [...new Set(entries.flatMap(({ conditions }) => conditions.cityName ?? []))];
+}

@@ -16,7 +16,7 @@ const BADGE_SIZE = 26;
 /** Five columns fit a 320-point screen up to this font scale. */
 const MAX_CELL_FONT_SCALE = 1.15;
 
-function TableCell({ text, isHeader = false }: { text: string; isHeader?: boolean }): ReactElement {
+function LimitCell({ text, isHeader = false }: { text: string; isHeader?: boolean }): ReactElement {
   return (
     <AppText
       variant={isHeader ? 'caption' : 'small'}
@@ -56,7 +56,7 @@ function BandRow({ band, bandIndex, scales }: BandRowProps): ReactElement {
     >
       <AirBadge index={{ band, eaqi: bandIndex + 1 }} size={BADGE_SIZE} />
       {cells.map(({ code, text }) => (
-        <TableCell key={code} text={text} />
+        <LimitCell key={code} text={text} />
       ))}
     </View>
   );
@@ -74,7 +74,7 @@ export function IndexLimitsTable(): ReactElement | null {
       </AppText>
       <View aria-hidden style={styles.header}>
         {scales.map(({ code }) => (
-          <TableCell key={code} text={POLLUTANT_SYMBOLS[code]} isHeader />
+          <LimitCell key={code} text={POLLUTANT_SYMBOLS[code]} isHeader />
         ))}
       </View>
       {zBand.options.map((band, bandIndex) => (

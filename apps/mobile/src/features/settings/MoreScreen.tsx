@@ -13,7 +13,7 @@ import { PersonalSettings } from './PersonalSettings';
 import { VersionFooter } from './VersionFooter';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'articles', 'common']);
+  const { t } = useTranslation(['settings', 'articles', 'diary', 'common']);
   return (
     <ScreenLayout navigation="tab" title={t('common:tab.more')} subtitle={t('more.subtitle')}>
       <PersonalSettings />
@@ -43,6 +43,12 @@ export function MoreScreen(): ReactElement {
             title={t('privacy.title')}
             subtitle={t('privacy.subtitle')}
             onPress={() => router.navigate('/privacy')}
+          />
+          <ListRow
+            icon="share-outline"
+            title={t('diary:export.title')}
+            subtitle={t('diary:export.hint')}
+            onPress={() => router.navigate('/diary-export')}
           />
           <EraseDiaryRow />
         </ListCard>

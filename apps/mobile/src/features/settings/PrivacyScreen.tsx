@@ -13,7 +13,7 @@ import { TopicCard } from './TopicCard';
 const SECTIONS = [
   { section: 'device', topics: ['diary', 'location'] },
   { section: 'server', topics: ['requests', 'alerts'] },
-  { section: 'thirdParties', topics: ['delivery', 'maps', 'sponsors'] },
+  { section: 'thirdParties', topics: ['delivery', 'widgets', 'maps', 'sponsors'] },
   { section: 'control', topics: ['erasure'] },
 ] as const;
 
@@ -23,6 +23,7 @@ const TOPIC_PROPS = {
   requests: { icon: 'swap-vertical-outline' },
   alerts: { icon: 'notifications-outline' },
   delivery: { icon: 'paper-plane-outline' },
+  widgets: { icon: 'grid-outline' },
   maps: { icon: 'map-outline', url: 'https://policies.google.com/privacy' },
   sponsors: { icon: 'storefront-outline' },
   erasure: { icon: 'trash-outline' },

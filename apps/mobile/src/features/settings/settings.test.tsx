@@ -4,7 +4,7 @@ import { darkPalette } from '@/theme/palette';
 import { mockFailure, mockResponse, requestLog } from '@test/api-server';
 import { createFakePushGateway } from '@test/fakes/push-gateway';
 import { createStatus } from '@test/fixtures';
-import { pressElement } from '@test/press-element';
+import { pressElement } from '@test/press';
 import { renderApp, restartApp } from '@test/render-app';
 
 describe('More', () => {
@@ -16,6 +16,7 @@ describe('More', () => {
     ['Articles', '/articles'],
     ['Data sources', '/data-sources'],
     ['Privacy statement', '/privacy'],
+    ['Report and backup', '/diary-export'],
   ])('opens %s', async (title, expectedPath) => {
     await renderApp({ url: '/more' });
     await pressElement('button', title);

@@ -30,9 +30,9 @@ export function ImportBackupRow(): ReactElement {
     const file = await files.pickFile(MAX_BACKUP_BYTE_COUNT);
     if (file.status === 'canceled') return;
     if (file.status === 'tooLarge') return setError({ reason: 'tooLarge' });
-    const result = parseBackup(file.bytes, today);
+    const result = parseBackup(file.bytes);
     if ('reason' in result) setError(result);
-    else setPlan(await planImport(result));
+    else setPlan(await planImport(result, today));
   }
 
   async function importEntries(confirmedPlan: ImportPlan): Promise<void> {

@@ -8,7 +8,7 @@ import type { TextContext } from '../diary-text';
 import { useTextContext } from '../use-text-context';
 import { MAX_BACKUP_MEGABYTES, type BackupError } from './backup-format';
 
-function formatBackupError(error: BackupError, { t, formatDate }: TextContext): string {
+function formatBackupError(error: BackupError, { t }: TextContext): string {
   switch (error.reason) {
     case 'tooLarge':
       return t('import.error.tooLarge', { maxMegabytes: MAX_BACKUP_MEGABYTES });
@@ -16,8 +16,6 @@ function formatBackupError(error: BackupError, { t, formatDate }: TextContext): 
       return t('import.error.field', { field: error.field });
     case 'entry':
       return t('import.error.entry', { entryNumber: error.entryNumber, field: error.field });
-    case 'futureDate':
-      return t('import.error.futureDate', { date: formatDate(error.date, 'withYear') });
     default:
       return t(`import.error.${error.reason}`);
   }

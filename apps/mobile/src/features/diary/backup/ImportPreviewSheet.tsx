@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -7,10 +6,21 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { ModalSheet } from '@/components/ModalSheet';
 import { NoticeBanner } from '@/components/NoticeBanner';
-import { useFormatter } from '@/i18n/formatter';
 
-import { formatMonthList } from '../diary-text';
+import { formatMonthList, type TextContext } from '../diary-text';
+import { useTextContext } from '../use-text-context';
 import { countImportedEntries, type ImportPlan } from './backup-import';
+
+function listWarnings(plan: ImportPlan, context: TextContext): string[] {
+  const { t, formatDate } = context;
+  const monthWarnings = (['skippedMonths', 'incompleteMonths'] as const)
+    .filter((key) => plan[key].length > 0)
+    .map((key) => t(`import.${key}`, { months: formatMonthList(plan[key], context) }));
+  const [firstFutureDate] = plan.futureDates;
+  if (!firstFutureDate) return monthWarnings;
+  const date = formatDate(firstFutureDate, 'withYear');
+  return [...monthWarnings, t('import.futureDates', { count: plan.futureDates.length, date })];
+}
 
 interface ImportPreviewSheetProps {
   plan: ImportPlan;
@@ -23,17 +33,14 @@ export function ImportPreviewSheet({
   onConfirm,
   onClose,
 }: ImportPreviewSheetProps): ReactElement {
-  const { t } = useTranslation(['diary', 'common']);
-  const formatter = useFormatter();
+  const context = useTextContext();
+  const { t } = context;
   const hasChanges = countImportedEntries(plan) > 0;
   const counts = [
     { title: t('import.added'), count: plan.addedEntries.length },
     { title: t('import.replaced'), count: plan.replacingEntries.length },
     { title: t('import.kept'), count: plan.keptCount },
   ];
-  const warnings = (['skippedMonths', 'damagedMonths'] as const)
-    .filter((key) => plan[key].length > 0)
-    .map((key) => t(`import.${key}`, { months: formatMonthList(plan[key], formatter) }));
 
   return (
     <ModalSheet
@@ -57,7 +64,7 @@ export function ImportPreviewSheet({
           />
         ))}
       </ListCard>
-      {warnings.map((message) => (
+      {listWarnings(plan, context).map((message) => (
         <NoticeBanner key={message} icon="warning-outline" message={message} />
       ))}
       <AppText secondary>{t('import.rule')}</AppText>

@@ -14,7 +14,7 @@ const indentedText = JSON.stringify(JSON.parse(backupText), null, '\t');
 const escapeCharacter = (character) =>
   `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
-const parseContent = (content) => parseBackup(Buffer.from(content), TODAY);
+const parseContent = (content) => parseBackup(Buffer.from(content));
 
 it.each([
   ['no change', backupText],
@@ -60,9 +60,4 @@ it.each([
   ['version', createBackupText(entries, { version: '1' })],
 ])('names the invalid top-level field %s', (field, content) => {
   expect(parseContent(content)).toEqual({ reason: 'field', field });
-});
-
-it('rejects an entry dated tomorrow', () => {
-  const content = createBackupText([createEntry('2026-08-29')]);
-  expect(parseContent(content)).toEqual({ reason: 'futureDate', date: '2026-08-29' });
 });

@@ -33,8 +33,7 @@ export interface Backup {
 export type BackupError =
   | { reason: 'tooLarge' | 'encoding' | 'syntax' | 'format' | 'version' }
   | { reason: 'field'; field: string }
-  | { reason: 'entry'; entryNumber: number; field: string }
-  | { reason: 'futureDate'; date: string };
+  | { reason: 'entry'; entryNumber: number; field: string };
 
 export function serializeBackup(backup: Backup, now: number): string {
   const exportedAt = new Date(now).toISOString();
@@ -56,21 +55,20 @@ function getInvalidField(error: z.ZodError): string {
 }
 
 /** Stops at the first invalid item, so that a large invalid file is rejected quickly. */
-function parseEntries(items: readonly unknown[], today: string): DiaryEntry[] | BackupError {
+function parseEntries(items: readonly unknown[]): DiaryEntry[] | BackupError {
   const entries: DiaryEntry[] = [];
   for (const item of items) {
     const { data: entry, error } = diaryEntrySchema.safeParse(item);
     if (error) {
       return { reason: 'entry', entryNumber: entries.length + 1, field: getInvalidField(error) };
     }
-    if (entry.date > today) return { reason: 'futureDate', date: entry.date };
     entries.push(entry);
   }
   return entries;
 }
 
-/** Validates the whole file: one invalid entry, or one dated after `today`, rejects it. */
-export function parseBackup(bytes: Uint8Array, today: string): Backup | BackupError {
+/** Validates the whole file: one invalid entry rejects it. */
+export function parseBackup(bytes: Uint8Array): Backup | BackupError {
   const decoded = decodeJson(bytes);
   if ('reason' in decoded) return decoded;
 
@@ -82,6 +80,6 @@ export function parseBackup(bytes: Uint8Array, today: string): Backup | BackupEr
   const { data: body, error } = bodySchema.safeParse(decoded.json);
   if (error) return { reason: 'field', field: getInvalidField(error) };
 
-  const entries = parseEntries(body.entries, today);
+  const entries = parseEntries(body.entries);
   return 'reason' in entries ? entries : { entries, unreadableMonths: body.unreadableMonths };
 }

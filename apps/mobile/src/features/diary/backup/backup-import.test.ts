@@ -20,13 +20,13 @@ import { applyImport, countImportedEntries, planImport } from './backup-import';
 
 const createEditedEntry = (date, hour) =>
   createEntry(date, { updatedAt: `${TODAY}T0${hour}:00:00Z` });
-const planEntries = (entries) => planImport({ entries, unreadableMonths: [] });
+const planEntries = (entries) => planImport({ entries, unreadableMonths: [] }, TODAY);
 const importEntries = async (entries) => applyImport(await planEntries(entries));
 
 async function transferDiary() {
   const backupText = serializeBackup((await collectBackup()).backup, 0);
   await eraseDiary();
-  await applyImport(await planImport(parseBackup(Buffer.from(backupText), TODAY)));
+  await applyImport(await planImport(parseBackup(Buffer.from(backupText)), TODAY));
 }
 
 it('round-trips a note with markup, quotes, č and emoji', async () => {
@@ -71,6 +71,20 @@ it('rejects when a month becomes unreadable after the plan was made', async () =
   await expect(applyImport(plan)).rejects.toThrow('2026-08');
 });
 
+describe('with an entry dated tomorrow', () => {
+  const entries = [createEntry(TODAY), createEntry('2026-08-29')];
+
+  it('restores only the other entries', async () => {
+    await storeEntries(entries);
+    await transferDiary();
+    expect(await readStoredEntries()).toEqual([entries[0]]);
+  });
+
+  it('names its date in the plan', async () => {
+    expect(await planEntries(entries)).toMatchObject({ futureDates: ['2026-08-29'], keptCount: 0 });
+  });
+});
+
 describe('with a corrupt month', () => {
   const corruptText = '[{"note":"Recoverable by hand';
 
@@ -103,7 +117,7 @@ describe('with a corrupt month', () => {
 
   it('names it when the backup is imported', async () => {
     const { backup } = await collectBackup();
-    expect((await planImport(backup)).damagedMonths).toEqual(['2026-07']);
+    expect((await planImport(backup, TODAY)).incompleteMonths).toEqual(['2026-07']);
   });
 });
 
@@ -157,8 +171,8 @@ describe('properties', () => {
   it('rejects a file with a changed byte, or imports it into readable rows', () => {
     const backupText = createBackupText(createSeasonEntries(TODAY, 2, { note: MARKUP_NOTE }));
     return assertProperty(fc.nat(backupText.length - 1), fc.nat(255), async (index, byte) => {
-      const result = parseBackup(Buffer.from(backupText).fill(byte, index, index + 1), TODAY);
-      if (!result.reason) await applyImport(await planImport(result));
+      const result = parseBackup(Buffer.from(backupText).fill(byte, index, index + 1));
+      if (!result.reason) await applyImport(await planImport(result, TODAY));
       expect(listUnreadableMonths(await readMonths())).toEqual([]);
     });
   });

@@ -12,7 +12,9 @@ export interface ImportPlan {
   /** The backup's months that are unreadable on this device, and so are not written. */
   skippedMonths: string[];
   /** The months that were unreadable when the backup was made. */
-  damagedMonths: string[];
+  incompleteMonths: string[];
+  /** The backup's dates after today, ascending. Their entries are not written. */
+  futureDates: string[];
 }
 
 function isNewerEntry(candidate: DiaryEntry, entry: DiaryEntry | undefined): boolean {
@@ -29,12 +31,13 @@ function selectNewestEntries(entries: readonly DiaryEntry[]): DiaryEntry[] {
 }
 
 /** Returns what an import of `backup` would change. It writes nothing. */
-export async function planImport(backup: Backup): Promise<ImportPlan> {
+export async function planImport(backup: Backup, today: string): Promise<ImportPlan> {
   const rows = await readMonths(listMonths(backup.entries.map((entry) => entry.date)));
   const storedEntries = indexEntriesByDate(listRowEntries(rows));
   const skippedMonths = listUnreadableMonths(rows);
-  const candidates = selectNewestEntries(backup.entries).filter(
-    (entry) => !skippedMonths.includes(getMonth(entry.date)),
+  const backupEntries = selectNewestEntries(backup.entries);
+  const candidates = backupEntries.filter(
+    ({ date }) => date <= today && !skippedMonths.includes(getMonth(date)),
   );
   const newerEntries = candidates.filter((entry) =>
     isNewerEntry(entry, storedEntries.get(entry.date)),
@@ -44,7 +47,11 @@ export async function planImport(backup: Backup): Promise<ImportPlan> {
     replacingEntries: newerEntries.filter((entry) => storedEntries.has(entry.date)),
     keptCount: candidates.length - newerEntries.length,
     skippedMonths,
-    damagedMonths: listMonths(backup.unreadableMonths.map(({ month }) => month)),
+    incompleteMonths: listMonths(backup.unreadableMonths.map(({ month }) => month)),
+    futureDates: backupEntries
+      .map(({ date }) => date)
+      .filter((date) => date > today)
+      .sort(),
   };
 }
 

@@ -117,7 +117,7 @@ export const en = {
     allergen: 'Pollen in the chart',
     strongestPollen: 'Strongest pollen',
     score: 'Score',
-    noPollen: 'No pollen level recorded',
+    noPollen: 'No pollen measurement',
     loggedDays: 'Days logged',
     meanScore: 'Average score',
     symptomFreeDays: 'Days without symptoms',
@@ -126,6 +126,8 @@ export const en = {
     air: 'Air quality',
     pollenGroup: { high: 'Moderate or high', low: 'None or low' },
     airGroup: { high: 'Moderate or worse', low: 'Good or fair' },
+    partialAirDays_one: 'Particles not measured on {{count}} of these days',
+    partialAirDays_other: 'Particles not measured on {{count}} of these days',
     tooFewDays: 'Too few days to compare',
     tooFewDaysMessage:
       '{{names}}. A comparison needs at least {{minDayCount}} logged days at a higher level and {{minDayCount}} at a lower one.',
@@ -137,6 +139,7 @@ export const en = {
   },
   export: {
     title: 'Report and backup',
+    hint: 'For your doctor or a new phone',
     privacy: 'The diary leaves this phone only when you share a file. You choose where it goes.',
   },
   report: {
@@ -157,10 +160,9 @@ export const en = {
     days: 'Day by day',
     column: { date: 'Date', pollen: 'Pollen', air: 'Air index' },
     yes: 'Yes',
-    no: 'No',
     incomplete: 'This report is incomplete. Some entries couldn’t be read: {{months}}',
     method:
-      'Scores are self-reported, from 0 (no symptoms) to 5 (very severe). A day without an entry is unknown and is not counted. Pollen is the regional level, and the table lists plants above “none”. Air is the day’s highest European Air Quality Index, from 1 (good) to 6 (extremely poor). Forecasts and partly measured days are left out of the comparison.',
+      'Scores are self-reported, from 0 (no symptoms) to 5 (very severe). A day without an entry is unknown and is not counted. A dash means that nothing was recorded. Pollen is the regional level, and the table lists plants above “none”. Air is the day’s highest European Air Quality Index, from 1 (good) to 6 (extremely poor). Forecasts and partly measured days are left out of the comparison.',
     sources:
       'Pollen: NZJZ “Dr. Andrija Štampar” and the county public health institutes. Air: MZOZT and DHMZ.',
   },
@@ -187,7 +189,12 @@ export const en = {
     kept: 'Already up to date',
     rule: 'Where a day is both in the backup and on this phone, the entry edited last is kept.',
     skippedMonths: 'Left out, because these months can’t be read on this phone: {{months}}',
-    damagedMonths: 'This backup may lack entries that were unreadable when it was made: {{months}}',
+    futureDates_one:
+      '{{count}} entry is left out, because its day hasn’t come yet ({{date}}). Check your phone’s date, or import the file again later.',
+    futureDates_other:
+      '{{count}} entries are left out, because their days haven’t come yet (from {{date}}). Check your phone’s date, or import the file again later.',
+    incompleteMonths:
+      'This backup may lack entries that were unreadable when it was made: {{months}}',
     confirm: 'Import',
     done_one: '{{count}} entry imported',
     done_other: '{{count}} entries imported',
@@ -203,7 +210,6 @@ export const en = {
       version: 'The backup comes from a newer version of Lahor. Update the app first.',
       field: 'The backup has a missing or invalid value in “{{field}}”.',
       entry: 'Entry {{entryNumber}} has a missing or invalid value in “{{field}}”.',
-      futureDate: 'The backup has an entry for a future day ({{date}}). Check your phone’s date.',
     },
   },
 };

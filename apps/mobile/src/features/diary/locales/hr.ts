@@ -102,7 +102,7 @@ export const hr = {
     failedTitle: '{{month}} ne može se učitati',
     failedMessage: 'Ništa nije promijenjeno. Pokušajte opet ili ponovno pokrenite telefon.',
     corruptMessage:
-      'Dio podataka za ovaj mjesec je oštećen. Popravite ga da biste opet mogli dodavati unose: čitljivi unosi ostaju, a kopija oštećenih podataka se čuva.',
+      'Oštećen je dio podataka za ovaj mjesec. Popravite ga da biste opet mogli dodavati unose: čitljivi unosi ostaju, a čuva se i kopija oštećenih podataka.',
     repair: 'Popravi ovaj mjesec',
     repaired: 'Mjesec je popravljen. Unose koji nedostaju možete uvesti iz sigurnosne kopije.',
     repairFailed: 'Popravak nije uspio. Ništa nije izgubljeno.',
@@ -115,7 +115,7 @@ export const hr = {
     allergen: 'Pelud na grafikonu',
     strongestPollen: 'Najjača pelud',
     score: 'Ocjena',
-    noPollen: 'Pelud nije zabilježena',
+    noPollen: 'Nema mjerenja peludi',
     loggedDays: 'Dani s unosom',
     meanScore: 'Prosječna ocjena',
     symptomFreeDays: 'Dani bez simptoma',
@@ -124,6 +124,9 @@ export const hr = {
     air: 'Kvaliteta zraka',
     pollenGroup: { high: 'Umjerena ili visoka', low: 'Niska ili je nema' },
     airGroup: { high: 'Umjereno ili lošije', low: 'Dobro ili prihvatljivo' },
+    partialAirDays_one: 'Od toga {{count}} dan bez mjerenja čestica',
+    partialAirDays_few: 'Od toga {{count}} dana bez mjerenja čestica',
+    partialAirDays_other: 'Od toga {{count}} dana bez mjerenja čestica',
     tooFewDays: 'Premalo dana za usporedbu',
     tooFewDaysMessage:
       '{{names}}. Za usporedbu treba zabilježiti barem {{minDayCount}} dana s višom i {{minDayCount}} s nižom razinom.',
@@ -135,6 +138,7 @@ export const hr = {
   },
   export: {
     title: 'Izvješće i kopija',
+    hint: 'Za liječnika ili novi telefon',
     privacy: 'Dnevnik napušta telefon samo kad podijelite datoteku. Vi birate kamo ona ide.',
   },
   report: {
@@ -144,7 +148,7 @@ export const hr = {
     startDate: 'Prvi dan',
     endDate: 'Posljednji dan',
     includeNotes: 'Uključi moje bilješke',
-    share: 'Podijeli PDF izvješće',
+    share: 'Podijeli izvješće',
     noEntries: 'U ovom razdoblju nema unosa.',
     failed: 'Izvješće nije izrađeno. Pokušajte ponovno.',
     fileName: 'lahor-izvjesce-{{startDate}}-{{endDate}}.pdf',
@@ -154,10 +158,9 @@ export const hr = {
     days: 'Pregled po danima',
     column: { date: 'Datum', pollen: 'Pelud', air: 'Indeks zraka' },
     yes: 'Da',
-    no: 'Ne',
     incomplete: 'Izvješće nije potpuno. Neki se unosi ne mogu pročitati: {{months}}',
     method:
-      'Ocjene su samoprocjena od 0 (bez simptoma) do 5 (vrlo jaki simptomi). Dan bez unosa smatra se nepoznatim i ne ubraja se. Pelud je razina u regiji, a tablica navodi biljke čije je peludi bilo u zraku. Zrak je najviši dnevni Europski indeks kvalitete zraka, od 1 (dobro) do 6 (izuzetno loše). Prognoze i djelomično izmjereni dani ne ulaze u usporedbu.',
+      'Ocjene su samoprocjena od 0 (bez simptoma) do 5 (vrlo jaki simptomi). Dan bez unosa smatra se nepoznatim i ne ubraja se. Crtica znači da ništa nije zabilježeno. Pelud je razina u regiji, a tablica navodi biljke čije je peludi bilo u zraku. Zrak je najviši dnevni Europski indeks kvalitete zraka, od 1 (dobro) do 6 (izuzetno loše). Prognoze i djelomično izmjereni dani ne ulaze u usporedbu.',
     sources:
       'Pelud: NZJZ „Dr. Andrija Štampar” i županijski zavodi za javno zdravstvo. Zrak: MZOZT i DHMZ.',
   },
@@ -184,7 +187,14 @@ export const hr = {
     kept: 'Već ažurni unosi',
     rule: 'Ako isti dan postoji u kopiji i na telefonu, ostaje unos koji je posljednji uređen.',
     skippedMonths: 'Izostavljaju se mjeseci koji se na ovom telefonu ne mogu učitati: {{months}}',
-    damagedMonths: 'U kopiji možda nedostaju unosi koji pri izradi nisu bili čitljivi: {{months}}',
+    futureDates_one:
+      'Izostavlja se {{count}} unos s budućim datumom ({{date}}). Provjerite datum na telefonu ili poslije ponovno uvezite datoteku.',
+    futureDates_few:
+      'Izostavljaju se {{count}} unosa s budućim datumom (od {{date}}). Provjerite datum na telefonu ili poslije ponovno uvezite datoteku.',
+    futureDates_other:
+      'Izostavlja se {{count}} unosa s budućim datumom (od {{date}}). Provjerite datum na telefonu ili poslije ponovno uvezite datoteku.',
+    incompleteMonths:
+      'U kopiji možda nedostaju unosi koji pri izradi nisu bili čitljivi: {{months}}',
     confirm: 'Uvezi',
     done_one: 'Uvezen je {{count}} unos',
     done_few: 'Uvezena su {{count}} unosa',
@@ -202,7 +212,6 @@ export const hr = {
       version: 'Kopija je iz novije verzije Lahora. Najprije ažurirajte aplikaciju.',
       field: 'U kopiji vrijednost „{{field}}” nedostaje ili nije ispravna.',
       entry: 'U unosu broj {{entryNumber}} vrijednost „{{field}}” nedostaje ili nije ispravna.',
-      futureDate: 'Kopija sadrži unos za budući dan ({{date}}). Provjerite datum na telefonu.',
     },
   },
 };

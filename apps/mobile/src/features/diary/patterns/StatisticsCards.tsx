@@ -66,7 +66,7 @@ export function ComparisonsCard({ statistics }: StatisticsProps): ReactElement {
   const { t } = useTranslation('diary');
   return (
     <ListCard>
-      {statistics.comparisons.map(({ name, bars }) => (
+      {statistics.comparisons.map(({ name, bars, footnote }) => (
         <View key={name} style={styles.comparison}>
           <AppText variant="label" role="heading">
             {name}
@@ -74,6 +74,11 @@ export function ComparisonsCard({ statistics }: StatisticsProps): ReactElement {
           {bars.map((bar) => (
             <FigureBar key={bar.kind} bar={bar} />
           ))}
+          {footnote !== undefined && (
+            <AppText variant="small" secondary>
+              {footnote}
+            </AppText>
+          )}
         </View>
       ))}
       {statistics.tooFewDaysMessage !== undefined && (

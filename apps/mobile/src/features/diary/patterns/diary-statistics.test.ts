@@ -36,6 +36,11 @@ it('counts score 0 in the mean, and not the days without an entry', () => {
   });
 });
 
+it('rounds a mean of 1.45 up', () => {
+  const days = [...Array(11).fill({ score: 1 }), ...Array(9).fill({ score: 2 })];
+  expect(calculateStatistics(createEntries(...days), []).meanScore).toBe(1.5);
+});
+
 it('counts symptoms, the most frequent first', () => {
   const entries = createEntries({ symptoms: ['sneezing', 'cough'] }, { symptoms: ['cough'] });
   expect(calculateStatistics(entries, []).symptomCounts.slice(0, 3)).toEqual([

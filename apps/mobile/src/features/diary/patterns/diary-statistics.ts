@@ -8,8 +8,9 @@ export const MIN_GROUP_DAY_COUNT = 3;
 const MIN_HIGH_POLLEN_LEVEL = 2;
 const MIN_HIGH_AIR_INDEX = 3;
 
-export interface DayGroup {
+interface DayGroup {
   dayCount: number;
+  /** Rounded half up to one decimal. */
   meanScore: number;
 }
 
@@ -25,6 +26,8 @@ export interface DiaryStatistics extends DayGroup {
   medicationDayCount: number;
   symptomCounts: { symptom: Symptom; dayCount: number }[];
   comparisons: ScoreComparison[];
+  /** The days in the air comparison on which particles were not measured. */
+  partialAirDayCount: number;
 }
 
 /** Returns the measured level of `allergenId`; without it, the strongest measured level. */
@@ -41,9 +44,8 @@ export function listRelevantAllergenIds(
   followedAllergenIds: readonly string[],
 ): string[] {
   const peakLevels = new Map<string, number>();
-  for (const { allergenId, level, measured } of entries.flatMap(
-    ({ conditions }) => conditions.pollen,
-  )) {
+  const pollenCopies = entries.flatMap(({ conditions }) => conditions.pollen);
+  for (const { allergenId, level, measured } of pollenCopies) {
     if (measured) peakLevels.set(allergenId, Math.max(level, peakLevels.get(allergenId) ?? 0));
   }
   const relevantPeaks = [...peakLevels]
@@ -67,7 +69,7 @@ export function findMainAllergenId(
 
 function summarizeGroup(entries: readonly DiaryEntry[]): DayGroup {
   const scoreSum = entries.reduce((sum, entry) => sum + entry.score, 0);
-  return { dayCount: entries.length, meanScore: scoreSum / entries.length };
+  return { dayCount: entries.length, meanScore: Math.round((10 * scoreSum) / entries.length) / 10 };
 }
 
 /** A day whose level is undefined belongs to neither group. */
@@ -105,14 +107,18 @@ export function calculateStatistics(
       ),
     }),
   );
+  const countDays = (predicate: (entry: DiaryEntry) => boolean): number =>
+    entries.filter(predicate).length;
   return {
     ...summarizeGroup(entries),
-    symptomFreeDayCount: entries.filter((entry) => entry.score === 0 && entry.symptoms.length === 0)
-      .length,
-    medicationDayCount: entries.filter((entry) => entry.medication).length,
+    symptomFreeDayCount: countDays(({ score, symptoms }) => score === 0 && symptoms.length === 0),
+    medicationDayCount: countDays(({ medication }) => medication),
+    partialAirDayCount: countDays(
+      ({ conditions: { air } }) => air !== null && coversFullDay(air) && air.partial,
+    ),
     symptomCounts: SYMPTOMS.map((symptom) => ({
       symptom,
-      dayCount: entries.filter((entry) => entry.symptoms.includes(symptom)).length,
+      dayCount: countDays(({ symptoms }) => symptoms.includes(symptom)),
     })).sort((left, right) => right.dayCount - left.dayCount),
     comparisons: [
       ...pollenComparisons,

@@ -8,7 +8,7 @@ import {
   type ScoreComparison,
 } from './diary-statistics';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
 }
@@ -24,7 +24,7 @@ export interface BarFigure extends Figure {
 export interface StatisticsText {
   totals: Figure[];
   counts: BarFigure[];
-  comparisons: { name: string; bars: BarFigure[] }[];
+  comparisons: { name: string; bars: BarFigure[]; footnote: string | undefined }[];
   /** Names the allergens, and the air, that have too few days for a comparison. */
   tooFewDaysMessage: string | undefined;
 }
@@ -64,6 +64,10 @@ export function formatStatistics(
   const comparisons = statistics.comparisons.map((comparison) => ({
     name: getComparisonName(comparison, context),
     bars: listComparisonBars(comparison, context),
+    footnote:
+      comparison.allergenId === null && statistics.partialAirDayCount > 0
+        ? t('patterns.partialAirDays', { count: statistics.partialAirDayCount })
+        : undefined,
   }));
   const omittedNames = comparisons.filter(({ bars }) => bars.length === 0).map(({ name }) => name);
 

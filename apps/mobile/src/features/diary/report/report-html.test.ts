@@ -42,6 +42,23 @@ it('prints a day with its score, symptoms, medication, pollen and air', () => {
   );
 });
 
+it('prints a dash, not a denial, for the medication of a score-only entry', () => {
+  expect(renderText([createEntry(TODAY, { score: 4 })])).toContain('28 Aug 2026 4 — — ');
+});
+
+it('names the city of each day when the period has several', () => {
+  const entries = [createEntry('2026-08-27'), createEntry(TODAY)];
+  entries[1].conditions.cityName = 'Split';
+  expect(renderText(entries)).toMatch(/27 Aug 2026 Zagreb .* 28 Aug 2026 Split /);
+});
+
+it('counts the days without particle values in the air comparison', () => {
+  const entries = [1, 1, 1, 3, 3, 3].map((eaqi, index) =>
+    createEntry(`2026-08-1${index}`, { air: createAirCopy(eaqi, { partial: index < 2 }) }),
+  );
+  expect(renderText(entries)).toContain('Particles not measured on 2 of these days');
+});
+
 it('escapes a note with markup, quotes, č and emoji', () => {
   const html = renderHtml([createEntry(TODAY, { note: MARKUP_NOTE })], { includesNotes: true });
   expect(html).toContain('&#60;img src=x&#62; &#34;Čačak&#34; &#38; &#39;đak&#39; 🤧');

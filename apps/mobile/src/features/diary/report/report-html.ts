@@ -1,5 +1,6 @@
 import { lightPalette } from '@/theme/palette';
 
+import { listCityNames } from '../diary-entry';
 import { formatMonthList, formatPeriod, joinLabelParts, type TextContext } from '../diary-text';
 import { getFigureBarColor } from '../patterns/bar-color';
 import { calculateStatistics } from '../patterns/diary-statistics';
@@ -12,12 +13,12 @@ import { renderEntryTable } from './report-table';
 
 function renderHeader(input: ReportInput, context: TextContext): Markup {
   const { t, formatDate } = context;
-  const cityNames = new Set(input.entries.flatMap((entry) => entry.conditions.cityName ?? []));
+  const cityNames = listCityNames(input.entries).join(', ');
   const months = formatMonthList(input.unreadableMonths, context);
   return markup`<header>
       <div>
         <h1>${t('report.title')}</h1>
-        <p class="period">${joinLabelParts([formatPeriod(input.period, context), [...cityNames].join(', ')])}</p>
+        <p class="period">${joinLabelParts([formatPeriod(input.period, context), cityNames])}</p>
       </div>
       <div class="identity">
         <p><b>Lahor</b> · ${t('report.createdOn', { date: formatDate(input.today, 'withYear') })}</p>
@@ -39,8 +40,11 @@ function renderFigures(
   { t }: TextContext,
 ): Markup {
   const comparisonBlocks = comparisons.map(
-    ({ name, bars }) =>
-      markup`<div class="comparison"><h3>${name}</h3>${bars.map(renderBar)}</div>`,
+    ({ name, bars, footnote }) =>
+      markup`<div class="comparison">
+        <h3>${name}</h3>${bars.map(renderBar)}
+        ${footnote && markup`<p class="caption">${footnote}</p>`}
+      </div>`,
   );
   return markup`<h2>${t('patterns.counts')}</h2>
     <div class="columns">${counts.map((bar) => markup`<div>${renderBar(bar)}</div>`)}</div>

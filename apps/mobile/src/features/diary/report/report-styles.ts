@@ -42,6 +42,7 @@ export const reportStyles = markup`
   th, td { padding: 3pt 6pt 3pt 0; vertical-align: baseline; overflow-wrap: break-word; }
   tbody { border-top: 0.5pt solid ${divider}; }
   tbody, .comparison { break-inside: avoid; }
+  .city { color: ${textSecondary}; }
   .score { display: inline-block; width: 14pt; line-height: 14pt; border-radius: 7pt; text-align: center; }
   .note { padding-left: 5pt; border-left: 1.5pt solid ${diary[3].fill}; white-space: pre-wrap; }
 `;

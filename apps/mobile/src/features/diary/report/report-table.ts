@@ -3,7 +3,7 @@ import { sortPollenLevels } from '@/features/pollen/pollen-order';
 import { lightPalette } from '@/theme/palette';
 
 import type { DayConditions } from '../conditions/day-conditions';
-import type { DiaryEntry } from '../diary-entry';
+import { listCityNames, type DiaryEntry } from '../diary-entry';
 import {
   formatSymptoms,
   getAllergenName,
@@ -54,16 +54,20 @@ function formatAirIndex({ air, cityId }: DayConditions, context: TextContext): s
 }
 
 /** Each entry is a `tbody`, so that a page break does not separate it from its note. */
-function renderEntry(entry: DiaryEntry, input: ReportInput, context: TextContext): Markup {
+function renderEntry(
+  entry: DiaryEntry,
+  input: ReportInput & { includesCity: boolean },
+  context: TextContext,
+): Markup {
   const { t, formatDate } = context;
   const { fill, onFill } = lightPalette.diary[entry.score];
   const hasNote = input.includesNotes && entry.note !== '';
   return markup`<tbody>
     <tr>
-      <td>${formatDate(entry.date, 'withYear')}</td>
+      <td>${formatDate(entry.date, 'withYear')}${input.includesCity && markup`<p class="city">${entry.conditions.cityName ?? MISSING_VALUE}</p>`}</td>
       <td><b class="score" style="background: ${fill}; color: ${onFill}">${entry.score}</b></td>
       <td>${formatSymptoms(entry, context) || MISSING_VALUE}</td>
-      <td>${t(entry.medication ? 'report.yes' : 'report.no')}</td>
+      <td>${entry.medication ? t('report.yes') : MISSING_VALUE}</td>
       <td>${renderPollen(entry.conditions, input.followedAllergenIds, context)}</td>
       <td>${formatAirIndex(entry.conditions, context)}</td>
     </tr>
@@ -73,6 +77,7 @@ function renderEntry(entry: DiaryEntry, input: ReportInput, context: TextContext
 
 export function renderEntryTable(input: ReportInput, context: TextContext): Markup {
   const { t } = context;
+  const includesCity = listCityNames(input.entries).length > 1;
   return markup`<h2>${t('report.days')}</h2>
     <table>
       <thead>
@@ -85,6 +90,6 @@ export function renderEntryTable(input: ReportInput, context: TextContext): Mark
           <th style="width: 16%">${t('report.column.air')}</th>
         </tr>
       </thead>
-      ${input.entries.map((entry) => renderEntry(entry, input, context))}
+      ${input.entries.map((entry) => renderEntry(entry, { ...input, includesCity }, context))}
     </table>`;
 }

@@ -113,6 +113,10 @@ export const en = {
         title: 'Notification delivery',
         text: 'Apple or Google delivers alerts to your phone. They handle its notification address and the text of each alert, which can name your city or allergens.',
       },
+      widgets: {
+        title: 'Home-screen widgets',
+        text: 'Lahor hands your phone’s system what the widgets show: your city, its air and the levels of your allergens, never your diary. On an iPhone this happens even if you add no widget, and it can become part of the phone’s backup. On Android, other apps may be able to read a widget’s picture.',
+      },
       maps: {
         title: 'Google Maps',
         text: 'When you open a map, Google receives your IP address, details of your device and how you use the map, under its own privacy policy. Lahor never passes your position to the map.',
@@ -123,7 +127,7 @@ export const en = {
       },
       erasure: {
         title: 'Removing your data',
-        text: '“Erase diary” under More deletes every entry. To remove everything, turn off alerts while online and then uninstall Lahor. You can withdraw location and notification permissions in your phone’s settings at any time.',
+        text: '“Erase diary” under More deletes every entry, and Lahor’s own copies of the files that you shared. To remove everything, turn off alerts while online and then uninstall Lahor. You can withdraw location and notification permissions in your phone’s settings at any time.',
       },
     },
   },

@@ -100,7 +100,7 @@ export const hr = {
       },
       location: {
         title: 'Vaša lokacija',
-        text: 'Ako odaberete „Koristi moju lokaciju”, Lahor od telefona zatraži približan položaj, pronađe najbliži grad i položaj odmah odbaci. Nikad ga ne sprema niti šalje.',
+        text: 'Ako odaberete „Koristi moju lokaciju”, Lahor od telefona traži približan položaj, pronalazi najbliži grad i položaj odmah odbacuje. Nikad ga ne sprema niti šalje.',
       },
       requests: {
         title: 'Pri učitavanju podataka',
@@ -114,6 +114,10 @@ export const hr = {
         title: 'Dostava obavijesti',
         text: 'Upozorenja na vaš telefon dostavlja Apple ili Google. Pritom obrađuju njegovu adresu za obavijesti i tekst upozorenja, u kojem mogu biti navedeni vaš grad ili alergeni.',
       },
+      widgets: {
+        title: 'Widgeti na početnom zaslonu',
+        text: 'Lahor sustavu telefona predaje ono što widgeti prikazuju: vaš grad, kvalitetu zraka i razine vaših alergena, ali nikad dnevnik. Na iPhoneu se ti podaci predaju i ako ne dodate widget te mogu ući u sigurnosnu kopiju telefona. Na Androidu bi sliku widgeta mogle pročitati i druge aplikacije.',
+      },
       maps: {
         title: 'Google karte',
         text: 'Kad otvorite kartu, Google prima vašu IP adresu te podatke o uređaju i upotrebi karte, u skladu sa svojim pravilima o privatnosti. Lahor karti nikad ne prosljeđuje vaš položaj.',
@@ -124,7 +128,7 @@ export const hr = {
       },
       erasure: {
         title: 'Brisanje podataka',
-        text: '„Izbriši dnevnik” na kartici Više briše sve unose. Želite li ukloniti sve podatke, isključite upozorenja dok ste povezani s internetom pa deinstalirajte Lahor. Dopuštenja za lokaciju i obavijesti uvijek možete povući u postavkama telefona.',
+        text: '„Izbriši dnevnik” na kartici Više briše sve unose i Lahorove kopije datoteka koje ste podijelili. Želite li ukloniti sve podatke, isključite upozorenja dok ste povezani s internetom pa deinstalirajte Lahor. Dopuštenja za lokaciju i obavijesti uvijek možete povući u postavkama telefona.',
       },
     },
   },
