@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { enableAirplaneMode, openApp, transformResponse } from '../support/app';
+import { enableAirplaneMode, openApp } from '../support/app';
 import { API_URL } from '../support/environment';
 
 const MAX_FIRST_SCREEN_BYTES = 12_000;
@@ -47,8 +47,6 @@ test('acceptance 11: airplane mode shows cached values, their timestamp and the 
 });
 
 test('the responses behind a first Air screen total under 12 kB gzipped', async ({ page }) => {
-  // A release ships without sponsor cards, so the image of the sample card is not counted.
-  await transformResponse(page, '/sponsors', () => []);
   const apiRequests = [];
   page.on('request', (request) => request.url().startsWith(API_URL) && apiRequests.push(request));
   await openApp(page);

@@ -33,6 +33,7 @@ test('a sponsor card makes no request to the sponsor', async ({ page }) => {
   await openApp(page, { path: '/pollen' });
 
   await expect(getCard(page)).toContainText('Sample partner: sunglasses');
+  await getCard(page).scrollIntoViewIfNeeded();
   expect((await imageResponse).status()).toBe(200);
   expect(requestLines.filter((line) => line.includes('example.com'))).toEqual([]);
 });

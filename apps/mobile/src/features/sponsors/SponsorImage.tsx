@@ -8,13 +8,19 @@ import { cornerRadius } from '@/theme/tokens';
 
 const IMAGE_SIZE = 44;
 
+interface SponsorImageProps {
+  path: string;
+  /** Shows an icon and sends no request. */
+  deferred: boolean;
+}
+
 /** Loads `path` from Lahor's server only, so that a sponsor learns nothing before a tap. */
-export function SponsorImage({ path }: { path: string }): ReactElement {
+export function SponsorImage({ path, deferred }: SponsorImageProps): ReactElement {
   const { apiUrl } = useServices();
   const palette = usePalette();
   const [hasFailed, setHasFailed] = useState(false);
 
-  if (hasFailed || !path.startsWith('/')) {
+  if (deferred || hasFailed || !path.startsWith('/')) {
     return <IconTile name="storefront-outline" size={IMAGE_SIZE} />;
   }
   return (

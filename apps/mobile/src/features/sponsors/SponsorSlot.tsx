@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SponsorScreen } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PressableView } from '@/components/PressableView';
+import { HasScrolledContext } from '@/components/ScreenLayout';
 import { openExternalUrl } from '@/navigation/external-url';
 import { usePalette } from '@/theme/theme';
 import { cornerRadius, spacing } from '@/theme/tokens';
@@ -16,12 +17,18 @@ import { findActiveCard } from './active-card';
 import { createSponsorsQuery } from './sponsor-queries';
 import { SponsorImage } from './SponsorImage';
 
-/** The active sponsor card of `screen`. Without one it renders nothing and takes no space. */
+/**
+ * The active sponsor card of `screen`, or nothing. Below the viewport its image waits for the first
+ * scroll, which keeps it out of the launch transfer. It must be a direct child of ScreenLayout.
+ */
 export function SponsorSlot({ screen }: { screen: SponsorScreen }): ReactElement | null {
   const { t } = useTranslation('sponsors');
   const palette = usePalette();
   const { data: cards = [] } = useQuery(createSponsorsQuery(screen));
   const card = findActiveCard(cards, screen, useNow());
+  const hasScrolled = use(HasScrolledContext);
+  const windowHeight = useWindowDimensions().height;
+  const [offsetY, setOffsetY] = useState(Infinity);
   if (!card) return null;
 
   return (
@@ -29,9 +36,14 @@ export function SponsorSlot({ screen }: { screen: SponsorScreen }): ReactElement
       role="link"
       accessibilityHint={t('hint')}
       onPress={() => openExternalUrl(card.targetUrl)}
+      onLayout={({ nativeEvent }) => setOffsetY(nativeEvent.layout.y)}
       style={[styles.card, { borderColor: palette.divider }]}
     >
-      <SponsorImage key={card.imageUrl} path={card.imageUrl} />
+      <SponsorImage
+        key={card.imageUrl}
+        path={card.imageUrl}
+        deferred={!hasScrolled && offsetY > windowHeight}
+      />
       <View style={styles.text}>
         <AppText variant="small" secondary>
           {t('label')}

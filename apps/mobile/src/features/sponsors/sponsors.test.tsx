@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { openURL } from 'expo-linking';
-import { Image } from 'react-native';
+import { Image, ScrollView } from 'react-native';
 
 import { API_URL, mockResponse } from '@test/api-server';
 import { advanceTime, renderApp, restartApp, setOnline, waitForRequests } from '@test/render-app';
@@ -79,19 +79,35 @@ it('shows a toast when no app opens the link', async () => {
   expect(await screen.findByText('Couldn’t open the link.')).toBeOnTheScreen();
 });
 
-it('loads the image from the API server', async () => {
-  await renderWithCards([activeCard]);
-  expect(queryImage().props.source).toEqual({ uri: `${API_URL}/sponsors/images/bicycles.png` });
-});
+describe('image', () => {
+  const BELOW_VIEWPORT_Y = 5000;
 
-it('loads no image from another host', async () => {
-  await renderWithCards([{ ...activeCard, imageUrl: 'https://example.com/pixel.png' }]);
-  expect(queryImage()).toBeNull();
-});
+  async function renderCardAt(y, card = activeCard) {
+    await renderWithCards([card]);
+    fireEvent(queryCard(), 'layout', { nativeEvent: { layout: { y } } });
+  }
 
-it('keeps the card when its image fails to load', async () => {
-  await renderWithCards([activeCard]);
-  fireEvent(queryImage(), 'error');
-  expect(queryImage()).toBeNull();
-  expect(queryCard()).toHaveTextContent(/City bikes/);
+  it('loads from the API server inside the viewport', async () => {
+    await renderCardAt(0);
+    expect(queryImage().props.source).toEqual({ uri: `${API_URL}/sponsors/images/bicycles.png` });
+  });
+
+  it('waits for a scroll below the viewport', async () => {
+    await renderCardAt(BELOW_VIEWPORT_Y);
+    expect(queryImage()).toBeNull();
+    fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView)[0]);
+    expect(queryImage()).not.toBeNull();
+  });
+
+  it('never loads from another host', async () => {
+    await renderCardAt(0, { ...activeCard, imageUrl: 'https://example.com/pixel.png' });
+    expect(queryImage()).toBeNull();
+  });
+
+  it('leaves the card in place when it fails to load', async () => {
+    await renderCardAt(0);
+    fireEvent(queryImage(), 'error');
+    expect(queryImage()).toBeNull();
+    expect(queryCard()).toHaveTextContent(/City bikes/);
+  });
 });
