@@ -240,6 +240,7 @@ describe('entry form', () => {
 
 describe('patterns', () => {
   it('shows the days behind each mean for the chosen period', async () => {
+    mockResponse('/pollen/levels', []);
     await storeEntries([
       ...createSeasonEntries('2026-06-10', 4, {
         score: 1,

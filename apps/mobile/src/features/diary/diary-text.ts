@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Allergen } from '@/api/generated';
 import { getPollenLevelName } from '@/features/pollen/pollen-level';
 import { capitalizeText, type Formatter } from '@/i18n/formatter';
+import { joinPhrases } from '@/i18n/phrases';
 
 import { coversFullDay, type AirCopy, type PollenCopy } from './conditions/day-conditions';
 import type { Period } from './diary-dates';
@@ -12,10 +13,6 @@ import type { DiaryEntry } from './diary-entry';
 export interface TextContext extends Formatter {
   t: TFunction<['diary', 'common']>;
   allergens: readonly Pick<Allergen, 'id' | 'name'>[];
-}
-
-export function joinLabelParts(parts: readonly (string | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function getAllergenName(allergenId: string, { allergens }: TextContext): string {
@@ -32,7 +29,7 @@ export function formatPollen(pollen: PollenCopy, context: TextContext): string {
   const { t } = context;
   const allergen = getAllergenName(pollen.allergenId, context);
   const level = t(`common:pollenLevel.${getPollenLevelName(pollen.level)}`).toLowerCase();
-  return joinLabelParts([
+  return joinPhrases([
     t('conditions.pollen', { allergen, level }),
     !pollen.measured && t('conditions.forecast'),
   ]);
@@ -45,7 +42,7 @@ export function qualifyAirLabel(
   entryCityId: string | null,
   { t }: TextContext,
 ): string {
-  return joinLabelParts([
+  return joinPhrases([
     label,
     air.cityId !== entryCityId && air.cityName,
     !coversFullDay(air) && t('conditions.partOfDay'),

@@ -117,6 +117,7 @@ export const en = {
     allergen: 'Pollen in the chart',
     strongestPollen: 'Strongest pollen',
     score: 'Score',
+    legend: { score: 'Your score', pollen: 'Pollen:' },
     noPollen: 'No pollen measurement',
     loggedDays: 'Days logged',
     meanScore: 'Average score',
@@ -126,8 +127,8 @@ export const en = {
     air: 'Air quality',
     pollenGroup: { high: 'Moderate or high', low: 'None or low' },
     airGroup: { high: 'Moderate or worse', low: 'Good or fair' },
-    partialAirDays_one: 'Particles not measured on {{count}} of these days',
-    partialAirDays_other: 'Particles not measured on {{count}} of these days',
+    partialAirDays_one: 'Includes {{count}} day on which particles were not measured.',
+    partialAirDays_other: 'Includes {{count}} days on which particles were not measured.',
     tooFewDays: 'Too few days to compare',
     tooFewDaysMessage:
       '{{names}}. A comparison needs at least {{minDayCount}} logged days at a higher level and {{minDayCount}} at a lower one.',
@@ -162,7 +163,7 @@ export const en = {
     yes: 'Yes',
     incomplete: 'This report is incomplete. Some entries couldn’t be read: {{months}}',
     method:
-      'Scores are self-reported, from 0 (no symptoms) to 5 (very severe). A day without an entry is unknown and is not counted. A dash means that nothing was recorded. Pollen is the regional level, and the table lists plants above “none”. Air is the day’s highest European Air Quality Index, from 1 (good) to 6 (extremely poor). Forecasts and partly measured days are left out of the comparison.',
+      'Scores are self-reported, from 0 (no symptoms) to 5 (very severe). A day without an entry is unknown and is not counted. A dash means that nothing was recorded. Pollen is the regional level, and the table lists plants above “none”. Air is the day’s highest European Air Quality Index, from 1 (good) to 6 (extremely poor). The comparison leaves out forecasts, and air that was measured for only part of a day.',
     sources:
       'Pollen: NZJZ “Dr. Andrija Štampar” and the county public health institutes. Air: MZOZT and DHMZ.',
   },

@@ -115,6 +115,7 @@ export const hr = {
     allergen: 'Pelud na grafikonu',
     strongestPollen: 'Najjača pelud',
     score: 'Ocjena',
+    legend: { score: 'Vaša ocjena', pollen: 'Pelud:' },
     noPollen: 'Nema mjerenja peludi',
     loggedDays: 'Dani s unosom',
     meanScore: 'Prosječna ocjena',
@@ -124,9 +125,9 @@ export const hr = {
     air: 'Kvaliteta zraka',
     pollenGroup: { high: 'Umjerena ili visoka', low: 'Niska ili je nema' },
     airGroup: { high: 'Umjereno ili lošije', low: 'Dobro ili prihvatljivo' },
-    partialAirDays_one: 'Od toga {{count}} dan bez mjerenja čestica',
-    partialAirDays_few: 'Od toga {{count}} dana bez mjerenja čestica',
-    partialAirDays_other: 'Od toga {{count}} dana bez mjerenja čestica',
+    partialAirDays_one: 'Uključuje {{count}} dan bez mjerenja čestica.',
+    partialAirDays_few: 'Uključuje {{count}} dana bez mjerenja čestica.',
+    partialAirDays_other: 'Uključuje {{count}} dana bez mjerenja čestica.',
     tooFewDays: 'Premalo dana za usporedbu',
     tooFewDaysMessage:
       '{{names}}. Za usporedbu treba zabilježiti barem {{minDayCount}} dana s višom i {{minDayCount}} s nižom razinom.',
@@ -160,7 +161,7 @@ export const hr = {
     yes: 'Da',
     incomplete: 'Izvješće nije potpuno. Neki se unosi ne mogu pročitati: {{months}}',
     method:
-      'Ocjene su samoprocjena od 0 (bez simptoma) do 5 (vrlo jaki simptomi). Dan bez unosa smatra se nepoznatim i ne ubraja se. Crtica znači da ništa nije zabilježeno. Pelud je razina u regiji, a tablica navodi biljke čije je peludi bilo u zraku. Zrak je najviši dnevni Europski indeks kvalitete zraka, od 1 (dobro) do 6 (izuzetno loše). Prognoze i djelomično izmjereni dani ne ulaze u usporedbu.',
+      'Ocjene su samoprocjena od 0 (bez simptoma) do 5 (vrlo jaki simptomi). Dan bez unosa smatra se nepoznatim i ne ubraja se. Crtica znači da ništa nije zabilježeno. Pelud je razina u regiji, a tablica navodi biljke čije je peludi bilo u zraku. Zrak je najviši dnevni Europski indeks kvalitete zraka, od 1 (dobro) do 6 (izuzetno loše). U usporedbu ne ulaze prognoze ni zrak mjeren samo dio dana.',
     sources:
       'Pelud: NZJZ „Dr. Andrija Štampar” i županijski zavodi za javno zdravstvo. Zrak: MZOZT i DHMZ.',
   },

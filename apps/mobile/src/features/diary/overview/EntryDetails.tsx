@@ -3,19 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { capitalizeText } from '@/i18n/formatter';
+import { joinPhrases } from '@/i18n/phrases';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { ConditionTags } from '../conditions/ConditionTags';
 import type { DiaryEntry } from '../diary-entry';
-import { formatSymptoms, joinLabelParts } from '../diary-text';
+import { formatSymptoms } from '../diary-text';
 import { useTextContext } from '../use-text-context';
 
 /** An entry's symptoms, the start of its note, and its day's pollen and air. */
 export function EntryDetails({ entry }: { entry: DiaryEntry }): ReactElement {
   const context = useTextContext();
   const palette = usePalette();
-  const summary = joinLabelParts([
+  const summary = joinPhrases([
     formatSymptoms(entry, context),
     entry.medication && context.t('tookMedication'),
   ]);

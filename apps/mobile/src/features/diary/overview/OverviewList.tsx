@@ -10,7 +10,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { ListCard, ListCardCell } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { useScrollProps } from '@/components/ScreenLayout';
-import { Section } from '@/components/Section';
+import { SectionTitle } from '@/components/Section';
 import { spacing } from '@/theme/tokens';
 
 import { DiaryCalendar } from '../calendar/DiaryCalendar';
@@ -66,7 +66,7 @@ function OverviewHeader({ overview }: OverviewProps): ReactElement {
         </ListCard>
       )}
       {overview.listedEntries.length > 0 ? (
-        <Section title={t('earlier.title')} />
+        <SectionTitle title={t('earlier.title')} style={styles.listTitle} />
       ) : (
         <AppText variant="small" secondary centered>
           {t('earlier.hint')}
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   empty: { maxWidth: 280, alignSelf: 'center', marginVertical: -spacing.md },
   calendar: { paddingHorizontal: spacing.sm - 1, paddingVertical: spacing.sm },
+  listTitle: { marginTop: spacing.sm },
   footer: { marginTop: spacing.md },
 });

@@ -13,9 +13,34 @@ import type { Period } from '../diary-dates';
 import type { DiaryEntry } from '../diary-entry';
 import { getAllergenName } from '../diary-text';
 import { useTextContext } from '../use-text-context';
-import { listLegendItems } from './chart-legend';
+import { listLegendGroups } from './chart-legend';
 import { findMainAllergenId, listRelevantAllergenIds } from './diary-statistics';
 import { ScoreChart } from './ScoreChart';
+
+function ScoreLegend(): ReactElement {
+  const groups = listLegendGroups(usePalette(), useTextContext());
+  return (
+    <View aria-hidden style={styles.legend}>
+      {groups.map(({ title, shape, items }) => (
+        <View key={shape} style={styles.legendGroup}>
+          {title !== undefined && (
+            <AppText variant="caption" secondary>
+              {title}
+            </AppText>
+          )}
+          {items.map(({ label, color }) => (
+            <View key={label} style={styles.legendItem}>
+              <View style={[styles[shape], { backgroundColor: color }]} />
+              <AppText variant="caption" secondary>
+                {label}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 interface ChartSectionProps {
   period: Period;
@@ -58,16 +83,7 @@ export function ChartSection({ period, entries }: ChartSectionProps): ReactEleme
       )}
       <Card>
         <ScoreChart period={period} entries={entries} allergenId={chartedId} />
-        <View aria-hidden style={styles.legend}>
-          {listLegendItems(palette, context).map(({ label, color, shape }) => (
-            <View key={label} style={styles.legendItem}>
-              <View style={[styles[shape], { backgroundColor: color }]} />
-              <AppText variant="caption" secondary>
-                {label}
-              </AppText>
-            </View>
-          ))}
-        </View>
+        <ScoreLegend />
       </Card>
     </Section>
   );
@@ -76,7 +92,13 @@ export function ChartSection({ period, entries }: ChartSectionProps): ReactEleme
 const styles = StyleSheet.create({
   chipScroller: { marginHorizontal: -spacing.gutter },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  legend: { gap: spacing.xs },
+  legendGroup: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 8, height: 8, borderRadius: 4 },
   bar: { width: 7, height: 12, borderRadius: 2 },

@@ -4,19 +4,22 @@ import type { Palette } from '@/theme/palette';
 import type { TextContext } from '../diary-text';
 import { getPollenBarColor } from './bar-color';
 
-interface LegendItem {
-  label: string;
-  color: string;
+interface LegendGroup {
+  title?: string;
   shape: 'dot' | 'bar';
+  items: { label: string; color: string }[];
 }
 
-export function listLegendItems(palette: Palette, { t }: TextContext): LegendItem[] {
+export function listLegendGroups(palette: Palette, { t }: TextContext): LegendGroup[] {
   return [
-    { label: t('patterns.score'), color: palette.diary[5].fill, shape: 'dot' },
-    ...POLLEN_LEVEL_NAMES.map((name): LegendItem => ({
-      label: t(`common:pollenLevel.${name}`),
-      color: getPollenBarColor(name, palette),
+    { shape: 'dot', items: [{ label: t('patterns.legend.score'), color: palette.diary[5].fill }] },
+    {
+      title: t('patterns.legend.pollen'),
       shape: 'bar',
-    })),
+      items: POLLEN_LEVEL_NAMES.map((name) => ({
+        label: t(`common:pollenLevel.${name}`).toLowerCase(),
+        color: getPollenBarColor(name, palette),
+      })),
+    },
   ];
 }

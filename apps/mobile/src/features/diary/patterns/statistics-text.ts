@@ -1,7 +1,8 @@
 import { capitalizeText } from '@/i18n/formatter';
+import { joinPhrases } from '@/i18n/phrases';
 
 import { MAX_SCORE } from '../diary-entry';
-import { getAllergenName, joinLabelParts, type TextContext } from '../diary-text';
+import { getAllergenName, type TextContext } from '../diary-text';
 import {
   MIN_GROUP_DAY_COUNT,
   type DiaryStatistics,
@@ -41,7 +42,7 @@ function listComparisonBars(
   const scale = allergenId === null ? 'airGroup' : 'pollenGroup';
   return (['high', 'low'] as const).map((kind) => ({
     kind,
-    label: joinLabelParts([
+    label: joinPhrases([
       t(`patterns.${scale}.${kind}`),
       t('dayCount', { count: groups[kind].dayCount }),
     ]),

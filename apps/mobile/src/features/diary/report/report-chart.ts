@@ -7,11 +7,12 @@ import {
 } from '@/components/chart/chart-geometry';
 import type { ChartPoint } from '@/components/chart/chart-point';
 import { MAX_POLLEN_LEVEL } from '@/features/pollen/pollen-level';
+import { joinPhrases } from '@/i18n/phrases';
 import { lightPalette } from '@/theme/palette';
 
 import { MAX_SCORE, SCORES } from '../diary-entry';
-import { getAllergenName, joinLabelParts, type TextContext } from '../diary-text';
-import { listLegendItems } from '../patterns/chart-legend';
+import { getAllergenName, type TextContext } from '../diary-text';
+import { listLegendGroups } from '../patterns/chart-legend';
 import { findMainAllergenId } from '../patterns/diary-statistics';
 import { listScorePoints } from '../patterns/score-points';
 import { markup, type Markup } from './markup';
@@ -76,11 +77,13 @@ export function renderChart(
   const pollenName = allergenId
     ? getAllergenName(allergenId, context)
     : t('patterns.strongestPollen');
-  const legend = listLegendItems(lightPalette, context).map(
-    ({ label, color, shape }) =>
-      markup`<i class="${shape}" style="background: ${color}"></i>${label}`,
-  );
-  return markup`<h2>${joinLabelParts([t('patterns.chart'), pollenName])}</h2>
+  const legend = listLegendGroups(lightPalette, context).map(({ title, shape, items }) => {
+    const swatches = items.map(
+      ({ label, color }) => markup`<i class="${shape}" style="background: ${color}"></i>${label}`,
+    );
+    return markup`<span>${title}${swatches}</span>`;
+  });
+  return markup`<h2>${joinPhrases([t('patterns.chart'), pollenName])}</h2>
     <svg viewBox="${-AXIS_MARGIN} 0 ${PLOT_WIDTH + AXIS_MARGIN} ${PLOT_HEIGHT + AXIS_MARGIN}">
       ${renderAxes(geometry, points, context)}${renderBars(geometry, points)}${renderLine(geometry, points)}
     </svg>

@@ -56,7 +56,7 @@ it('counts the days without particle values in the air comparison', () => {
   const entries = [1, 1, 1, 3, 3, 3].map((eaqi, index) =>
     createEntry(`2026-08-1${index}`, { air: createAirCopy(eaqi, { partial: index < 2 }) }),
   );
-  expect(renderText(entries)).toContain('Particles not measured on 2 of these days');
+  expect(renderText(entries)).toContain('Includes 2 days on which particles were not measured.');
 });
 
 it('escapes a note with markup, quotes, č and emoji', () => {

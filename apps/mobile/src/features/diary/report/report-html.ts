@@ -1,7 +1,8 @@
+import { joinPhrases } from '@/i18n/phrases';
 import { lightPalette } from '@/theme/palette';
 
 import { listCityNames } from '../diary-entry';
-import { formatMonthList, formatPeriod, joinLabelParts, type TextContext } from '../diary-text';
+import { formatMonthList, formatPeriod, type TextContext } from '../diary-text';
 import { getFigureBarColor } from '../patterns/bar-color';
 import { calculateStatistics } from '../patterns/diary-statistics';
 import { formatStatistics, type BarFigure, type StatisticsText } from '../patterns/statistics-text';
@@ -18,7 +19,7 @@ function renderHeader(input: ReportInput, context: TextContext): Markup {
   return markup`<header>
       <div>
         <h1>${t('report.title')}</h1>
-        <p class="period">${joinLabelParts([formatPeriod(input.period, context), cityNames])}</p>
+        <p class="period">${joinPhrases([formatPeriod(input.period, context), cityNames])}</p>
       </div>
       <div class="identity">
         <p><b>Lahor</b> · ${t('report.createdOn', { date: formatDate(input.today, 'withYear') })}</p>

@@ -33,6 +33,7 @@ export const reportStyles = markup`
   .columns { display: grid; grid-template-columns: repeat(3, 1fr); gap: 9pt 18pt; margin-bottom: 10pt; }
   .figure { display: flex; justify-content: space-between; margin-top: 3pt; }
   .track, .track div { height: 4pt; border-radius: 2pt; background: ${neutral.tint}; }
+  .legend span { margin-right: 18pt; }
   .legend i { display: inline-block; margin: 0 3pt 0 9pt; }
   .legend .dot { width: 6pt; height: 6pt; border-radius: 3pt; }
   .legend .bar { width: 5pt; height: 7pt; }

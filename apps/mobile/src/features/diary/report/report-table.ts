@@ -1,16 +1,11 @@
 import { getPollenLevelName } from '@/features/pollen/pollen-level';
 import { sortPollenLevels } from '@/features/pollen/pollen-order';
+import { joinPhrases } from '@/i18n/phrases';
 import { lightPalette } from '@/theme/palette';
 
 import type { DayConditions } from '../conditions/day-conditions';
 import { listCityNames, type DiaryEntry } from '../diary-entry';
-import {
-  formatSymptoms,
-  getAllergenName,
-  joinLabelParts,
-  qualifyAirLabel,
-  type TextContext,
-} from '../diary-text';
+import { formatSymptoms, getAllergenName, qualifyAirLabel, type TextContext } from '../diary-text';
 import { markup, type Markup } from './markup';
 import type { ReportInput } from './report-input';
 
@@ -29,7 +24,7 @@ function renderPollen(
   );
   if (presentPollen.length === 0) {
     const isForecast = pollen.some(({ measured }) => !measured);
-    return joinLabelParts([t('common:pollenLevel.none'), isForecast && t('conditions.forecast')]);
+    return joinPhrases([t('common:pollenLevel.none'), isForecast && t('conditions.forecast')]);
   }
 
   const levels = [...new Set(presentPollen.map(({ level }) => level))].sort(
