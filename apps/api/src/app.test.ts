@@ -50,6 +50,15 @@ describe('the rate limit', () => {
     await client.get('/language').set('X-Forwarded-For', '192.0.2.1').expect(200);
     await client.get('/language').set('X-Forwarded-For', '192.0.2.2').expect(200);
   });
+
+  it.each([
+    ['192.0.2.1', '::ffff:192.0.2.1'],
+    ['2001:db8::1', '2001:db8::2'],
+  ])('counts %s and %s as one client', async (firstAddress, secondAddress) => {
+    const client = createClient({ RATE_LIMIT_PER_MINUTE: '1', TRUST_PROXY: '1' });
+    await client.get('/language').set('X-Forwarded-For', firstAddress).expect(200);
+    await client.get('/language').set('X-Forwarded-For', secondAddress).expect(429);
+  });
 });
 
 describe('the request log', () => {

@@ -1,6 +1,6 @@
 import cors from 'cors';
 import express, { type Express, type Router } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import helmet, { type HelmetOptions } from 'helmet';
 import type { Config } from './config.js';
 import { ProblemError } from './http/problem.js';
@@ -37,6 +37,8 @@ export function buildServer(config: Config, logger: Logger, routers: Router[]): 
     rateLimit({
       windowMs: MINUTE_MS,
       limit: config.RATE_LIMIT_PER_MINUTE,
+      // Node reports an IPv4 client as ::ffff:a.b.c.d, which is slow to parse as IPv6.
+      keyGenerator: ({ ip = '' }) => ipKeyGenerator(ip.replace(/^::ffff:/, '')),
       standardHeaders: 'draft-7',
       legacyHeaders: false,
       handler: (_request, _response, next) => {

@@ -33,10 +33,19 @@ describe.each([0, 3, 6, 8, 12, 15, 18, 20, 22])('started at hour %d', (hour) => 
     expect(cityIds.map((cityId) => getNewestReading(cityId)?.eaqi)).toEqual([1, 2, 3, 4, 5]);
   });
 
-  it('has a complete, a partial, a stale and a non-reporting city', () => {
+  it('has a city with all five pollutants', () => {
     expect(Object.keys(getNewestReading('zagreb')?.pollutants ?? {})).toHaveLength(5);
+  });
+
+  it('has a partial city', () => {
     expect(getNewestReading('pula')?.partial).toBe(true);
+  });
+
+  it('has a stale city', () => {
     expect(isAirStale(getNewestReading('zadar')?.time ?? '', now)).toBe(true);
+  });
+
+  it('has a non-reporting city', () => {
     expect(getNewestReading('ploce')).toBeUndefined();
   });
 });

@@ -48,7 +48,7 @@ it.each([
   ['an archive without KML', zipSync({ 'legend.png': new Uint8Array(1) }), 'Expected a .kml file'],
   ['malformed XML', buildKmz([VALID_PLACEMARK, '<Placemark>']), 'mismatch'],
   ['a document without placemarks', buildKmz([]), 'None of 0 placemarks'],
-  ['a document above 10 MB', zipSync({ 'doc.kml': new Uint8Array(10_000_001) }), 'doc.kml exceeds'],
+  ['a document above 2 MB', zipSync({ 'doc.kml': new Uint8Array(2_000_001) }), 'doc.kml exceeds'],
 ])('rejects %s', (_name, kmz, message) => {
   expect(() => parseForecastKmz(kmz)).toThrow(message);
 });

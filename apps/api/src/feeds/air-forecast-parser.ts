@@ -9,7 +9,8 @@ import type { ForecastCell } from '../air-forecast/grid.js';
 import { normalizeConcentration } from '../air/measurement.js';
 import { isConcentrationUnit } from './air-portal.js';
 
-const MAX_KML_BYTES = 10_000_000;
+/** Ample for 400 polygons. A parsed document takes many times its size in memory. */
+const MAX_KML_BYTES = 2_000_000;
 /** A band label, one number and its unit, such as `Dobro 2 µg/m³`. */
 const DESCRIPTION_PATTERN = /^\D*?(-?\d+(?:[.,]\d+)?)(.+)$/s;
 
