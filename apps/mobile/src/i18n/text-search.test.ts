@@ -21,3 +21,7 @@ it('sorts Č after every name with C', () => {
     'Daruvar',
   ]);
 });
+
+it('finds a hyphenated name typed with a space', () => {
+  expect(matchesSearch('Ivanić-Grad', 'ivanic grad')).toBe(true);
+});

@@ -1,11 +1,15 @@
-/** Lower-cases `text` and removes diacritics. "đ" has no decomposition, and is typed as "d" or "dj". */
+/**
+ * Lower-cases `text`, removes diacritics and treats a hyphen as a space. "đ" has no decomposition,
+ * and is typed as "d" or "dj".
+ */
 export function normalizeSearchText(text: string): string {
   return text
     .trim()
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/đ|dj/g, 'd');
+    .replace(/đ|dj/g, 'd')
+    .replace(/[\s-]+/g, ' ');
 }
 
 export function matchesSearch(text: string, searchText: string): boolean {

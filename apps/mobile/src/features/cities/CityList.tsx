@@ -53,6 +53,8 @@ export function CityList({
         <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       </View>
       <SectionList
+        // Search results start at the top, wherever the full list was scrolled to.
+        key={searchText === '' ? 'all' : 'results'}
         {...scrollProps}
         sections={buildCitySections(cities, searchText, nearbyCityIds)}
         initialNumToRender={INITIAL_ROW_COUNT}
