@@ -112,6 +112,16 @@ describe('Google map', () => {
     expect(screen.getByRole('heading', { name: 'Central Dalmatia' })).toBeOnTheScreen();
   });
 
+  it('gives the selected region the same shade as another of its level', async () => {
+    mockResponse('/pollen/levels', [
+      createPollenLevel('ragweed', 3),
+      createPollenLevel('ragweed', 3, { regionId: 'slavonia' }),
+    ]);
+    await renderMap({ url: '/pollen-map' });
+    const [selectedPolygon, otherPolygon] = screen.getAllByTestId('polygon');
+    expect(selectedPolygon).toHaveProp('fillColor', otherPolygon.props.fillColor);
+  });
+
   it('shades regions by level and leaves a region without data unshaded', async () => {
     mockResponse('/pollen/levels', [
       createPollenLevel('ragweed', 3),

@@ -6,9 +6,6 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { DigitBadge } from '@/components/DigitBadge';
 import { lightPalette } from '@/theme/palette';
 
-// The Reanimated mock that expo-router installs lacks this hook.
-jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
-
 const CENTRAL_REGION = 'Central and Northern Croatia';
 
 const getMap = () => screen.getByTestId('outline-map');

@@ -18,11 +18,11 @@ interface RegionShapeProps {
 
 function RegionShape({ region, strokeScale, isHighlighted }: RegionShapeProps): ReactElement {
   const palette = usePalette();
-  const shape = { d: getPathData(region.polygon), fill: region.fill ?? palette.card };
+  const shape = { d: getPathData(region.polygon), fill: region.fill ?? 'none' };
 
   if (isHighlighted)
     return <Path {...shape} stroke={palette.text} strokeWidth={1.75 / strokeScale} />;
-  if (region.fill) return <Path {...shape} fillOpacity={0.8} stroke={palette.card} />;
+  if (region.fill) return <Path {...shape} stroke={palette.card} />;
   return (
     <Path
       {...shape}

@@ -12,8 +12,8 @@ export const hr = {
     noDataToday: 'Danas nema podataka o peludi',
     offSeasonHint: 'Mjerne postaje izvan sezone rjeđe objavljuju podatke.',
     source: {
-      measured: 'Izmjereno {{date}} · postaja {{station}}',
-      forecast: 'Prognoza za {{date}} · postaja {{station}}',
+      measured: 'Izmjereno {{date}} · postaja\u00a0{{station}}',
+      forecast: 'Prognoza za {{date}} · postaja\u00a0{{station}}',
       none: 'Postaja {{station}}',
     },
     forecast: 'Prognoza',

@@ -11,6 +11,7 @@ import { nationalPollenQuery } from '@/features/pollen/pollen-queries';
 import { usePollenCatalog } from '@/features/pollen/use-pollen-catalog';
 import { FreshnessBanner } from '@/features/status/FreshnessBanner';
 import { usePalette } from '@/theme/theme';
+import { useIsCompact } from '@/theme/use-is-compact';
 import { useNow } from '@/time/use-now';
 import { getZagrebDate } from '@/time/zagreb-time';
 
@@ -25,6 +26,7 @@ const LEGEND_LEVELS = [0, 1, 2, 3, undefined];
 function PollenMapContent(): ReactElement {
   const { t } = useTranslation(['maps', 'common']);
   const palette = usePalette();
+  const isCompact = useIsCompact();
   const now = useNow();
   const [tappedRegionId, setTappedRegionId] = useState<string>();
   const cities = useQuery(citiesQuery);
@@ -45,15 +47,18 @@ function PollenMapContent(): ReactElement {
     highlightedId: selectedRegionId,
     onSelect: setTappedRegionId,
   };
+  const legend = (
+    <MapLegend
+      layout="inline"
+      items={LEGEND_LEVELS.map((level) => describePollenLevel(level, palette, t))}
+      footnote={hasForecast ? t('pollen.forecastOnly') : undefined}
+    />
+  );
 
   return (
     <MapLayout map={map}>
       <FreshnessBanner feed="pollen" query={levels} isStale={isFeedStale} />
-      <MapLegend
-        layout="inline"
-        items={LEGEND_LEVELS.map((level) => describePollenLevel(level, palette, t))}
-        footnote={hasForecast ? t('pollen.forecastOnly') : undefined}
-      />
+      {!isCompact && legend}
       {selection && (
         <RegionDetails
           summary={selection}
@@ -62,6 +67,8 @@ function PollenMapContent(): ReactElement {
           isFeedStale={isFeedStale}
         />
       )}
+      {/* In a small panel the legend would push the tapped region's allergens out of view. */}
+      {isCompact && legend}
     </MapLayout>
   );
 }
