@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableView } from './PressableView';
 
+const UNSELECTED_ICONS = { checkbox: 'add', radio: 'ellipse-outline' } as const;
+
 interface ChoiceChipProps {
   label: string;
   role: 'checkbox' | 'radio';
@@ -15,6 +17,7 @@ interface ChoiceChipProps {
   onPress: () => void;
 }
 
+/** Both states have the same width, so a tap never moves the neighbouring chips. */
 export function ChoiceChip({ label, role, selected, onPress }: ChoiceChipProps): ReactElement {
   const palette = usePalette();
   const colors = selected
@@ -28,9 +31,13 @@ export function ChoiceChip({ label, role, selected, onPress }: ChoiceChipProps):
       onPress={onPress}
       style={[styles.chip, colors]}
     >
-      {selected && <Icon name="checkmark" size={16} />}
+      <Icon
+        name={selected ? 'checkmark' : UNSELECTED_ICONS[role]}
+        size={16}
+        color={selected ? palette.primary : palette.textSecondary}
+      />
       <AppText
-        weight={selected ? 'semibold' : 'medium'}
+        weight="medium"
         color={selected ? palette.primary : palette.text}
         style={styles.label}
       >

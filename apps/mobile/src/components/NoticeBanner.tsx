@@ -15,6 +15,7 @@ interface NoticeBannerProps {
   severity?: 'warning' | 'info';
   /** A text button below the message. */
   action?: { label: string; onPress: () => void };
+  /** An icon button without a background. */
   trailing?: ReactNode;
 }
 
@@ -49,7 +50,7 @@ export function NoticeBanner({
           </PressableView>
         )}
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -64,6 +65,8 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingTop: spacing.md },
   textWithoutAction: { paddingBottom: spacing.md },
+  // The empty part of the button's touch target overlaps the gap and the padding.
+  trailing: { marginLeft: -spacing.gutter, marginRight: -spacing.md },
   action: { justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

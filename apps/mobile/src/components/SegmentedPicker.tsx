@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppTheme } from '@/theme/theme';
-import { cornerRadius, spacing } from '@/theme/tokens';
+import { cornerRadius, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { PressableView } from './PressableView';
@@ -56,7 +56,27 @@ export function SegmentedPicker<Value extends string | number>({
   );
 }
 
+/** Spans the gutters of a screen. Options that do not fit scroll instead of wrapping. */
+export function ScrollableSegmentedPicker<Value extends string | number>(
+  props: Omit<SegmentedPickerProps<Value>, 'style'>,
+): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <SegmentedPicker {...props} style={styles.scrolledGroup} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  scrollContent: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  scrolledGroup: { flexGrow: 1, flexWrap: 'nowrap' },
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -65,7 +85,7 @@ const styles = StyleSheet.create({
   },
   target: { flexGrow: 1, paddingVertical: spacing.xs },
   segment: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: 5,
     borderRadius: cornerRadius.pill,

@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { PressableView } from './PressableView';
 import { RoundIconButton } from './RoundIconButton';
 
+/** The bar never scrolls away, so larger text would leave too little room for the content. */
+const MAX_FONT_SCALE = 1.2;
+
 export interface TitleBarProps {
   title: string;
   subtitle?: string;
@@ -40,6 +43,7 @@ export function TitleBar({
         <AppText
           variant={navigation === 'tab' ? 'title' : 'header'}
           role="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -47,7 +51,7 @@ export function TitleBar({
         {titleAction && <Icon name="chevron-down" />}
       </View>
       {subtitle ? (
-        <AppText variant="small" secondary>
+        <AppText variant="small" secondary maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {subtitle}
         </AppText>
       ) : null}

@@ -7,7 +7,7 @@ it('writes a decimal comma in Croatian', () => {
 });
 
 it('declines the Croatian month after a day number', () => {
-  expect(formatters.hr.formatDate('2026-08-28', 'withWeekday')).toBe('Petak, 28. kolovoza');
+  expect(formatters.hr.formatDate('2026-08-28', 'withWeekday')).toBe('Petak, 28.\u00a0kolovoza');
 });
 
 it.each([

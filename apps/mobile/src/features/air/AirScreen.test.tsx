@@ -69,7 +69,7 @@ it('explains a station that is not reporting', async () => {
 it('indicates an upstream outage by a banner only', async () => {
   mockResponse('/status', createStatus({ failingFeed: 'air' }));
   await renderApp();
-  expect(screen.getByText('The official source is unavailable right now.')).toBeOnTheScreen();
+  expect(screen.getByText('The official source is unavailable.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Index 2 of 6')).toBeOnTheScreen();
 });
 

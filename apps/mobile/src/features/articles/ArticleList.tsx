@@ -8,7 +8,7 @@ import type { Refresh } from '@/api/use-refresh';
 import { EmptyView } from '@/components/EmptyView';
 import { ListCardCell } from '@/components/ListCard';
 import { useScrollProps } from '@/components/ScreenLayout';
-import { SegmentedPicker } from '@/components/SegmentedPicker';
+import { ScrollableSegmentedPicker } from '@/components/SegmentedPicker';
 import { spacing } from '@/theme/tokens';
 
 import { ArticleRow, FeaturedArticleCard } from './ArticleLinks';
@@ -36,7 +36,7 @@ export function ArticleList({ articles, banner, refresh }: ArticleListProps): Re
       ListHeaderComponent={
         <View style={styles.header}>
           {banner}
-          <SegmentedPicker<CategoryFilter>
+          <ScrollableSegmentedPicker<CategoryFilter>
             label={t('filter.label')}
             options={[
               { value: 'all', label: t('filter.all') },

@@ -12,33 +12,34 @@ import { listIndexWarnings } from '@/features/air/reading/reading-summary';
 import { ReadingBadge } from '@/features/air/reading/ReadingBadge';
 import { joinPhrases } from '@/i18n/phrases';
 import { usePreferences } from '@/store/preferences';
+import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
 import type { RankingEntry } from './city-ranking';
 
-function useDetailLines({ current }: RankingEntry, now: number): string[] {
-  const { t } = useTranslation('ranking');
-  const airText = useAirText();
-  if (!current) return [airText.t('missingReading.notReporting.subtitle')];
+function useDetailText({ current }: RankingEntry, now: number): string {
+  const { t } = useTranslation(['ranking', 'air']);
+  const { formatConcentration, formatTimestamp } = useAirText();
+  if (!current) return t('air:missingReading.notReporting.subtitle');
 
   const { time, pollutants, mainPollutant } = current.reading;
+  if (current.isStale) return t('lastMeasured', { timestamp: formatTimestamp(time, now) });
   const pollutant = pollutants[mainPollutant];
-  const lines = [];
-  if (current.isStale) {
-    lines.push(t('lastMeasured', { timestamp: airText.formatTimestamp(time, now) }));
-  } else if (pollutant) {
-    const concentration = airText.formatConcentration(pollutant.value);
-    lines.push(joinPhrases([POLLUTANT_SYMBOLS[mainPollutant], concentration]));
-  }
-  return [...lines, ...listIndexWarnings(current, airText)];
+  return joinPhrases([
+    POLLUTANT_SYMBOLS[mainPollutant],
+    pollutant && formatConcentration(pollutant.value),
+  ]);
 }
 
 export function RankingRow({ entry, now }: { entry: RankingEntry; now: number }): ReactElement {
   const { t } = useTranslation(['ranking', 'common']);
   const { city, current, rank } = entry;
   const isMyCity = usePreferences((preferences) => preferences.cityId === city.id);
-  const detailLines = useDetailLines(entry, now);
+  const airText = useAirText();
+  const palette = usePalette();
+  const detailText = useDetailText(entry, now);
+  const warnings = current ? listIndexWarnings(current, airText) : [];
   const freshReading = current?.isStale ? undefined : current?.reading;
   const bandName = freshReading && t(`common:band.${freshReading.band}`);
   const hasBandColumn = !useIsCompact();
@@ -54,7 +55,8 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
     rank !== undefined && t('rank', { rank }),
     current && t('index', { eaqi: current.reading.eaqi }),
     bandName,
-    ...detailLines,
+    detailText,
+    ...warnings,
   ];
 
   return (
@@ -77,9 +79,12 @@ export function RankingRow({ entry, now }: { entry: RankingEntry; now: number })
           {isMyCity && <LevelTag label={t('common:myCity')} />}
         </View>
         {!hasBandColumn && bandLabel}
-        {detailLines.map((line) => (
-          <AppText key={line} variant="caption" secondary>
-            {line}
+        <AppText variant="caption" secondary>
+          {detailText}
+        </AppText>
+        {warnings.map((warning) => (
+          <AppText key={warning} variant="caption" weight="medium" color={palette.warning.onTint}>
+            {warning}
           </AppText>
         ))}
       </View>

@@ -30,6 +30,11 @@ function ForecastCard({ day, now, layout }: ForecastCardProps): ReactElement {
   const dayLabel = formatRelativeDate(day.date, now, 'weekday');
   const bandLabel = t(`common:band.${day.eaqiBand}`);
   const isCentered = layout !== 'fullWidth';
+  const dayText = (
+    <AppText variant="small" secondary>
+      {dayLabel}
+    </AppText>
+  );
   return (
     <Card
       accessible
@@ -37,11 +42,10 @@ function ForecastCard({ day, now, layout }: ForecastCardProps): ReactElement {
       aria-label={`${t('forecast.title')}, ${dayLabel}: ${bandLabel}`}
       style={[styles.card, styles[layout]]}
     >
+      {isCentered && dayText}
       <AirBadge index={{ eaqi: day.maxEaqi, band: day.eaqiBand }} size={36} />
       <View style={styles.text}>
-        <AppText variant="small" secondary centered={isCentered}>
-          {dayLabel}
-        </AppText>
+        {!isCentered && dayText}
         <AppText weight="semibold" centered={isCentered}>
           {bandLabel}
         </AppText>

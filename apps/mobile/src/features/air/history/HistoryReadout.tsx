@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.xs,
   },
   captions: { marginTop: spacing.xs },
 });

@@ -19,7 +19,7 @@ export const en = {
     message: '{{pollutant}} reached {{concentration}} ({{band}}). This advice is for that level.',
   },
   advice: {
-    title: 'Advice',
+    title: 'Advice for the latest reading',
     stale: 'This reading is more than 3 hours old. The air may be worse now.',
     partial: 'The index leaves out smoke and dust, so the air may be worse than it shows.',
     everyone: {
@@ -37,8 +37,8 @@ export const en = {
       good: 'No extra care needed.',
       fair: 'No extra care needed.',
       moderate: 'If you have symptoms, consider easing off hard exercise outside.',
-      poor: 'Consider less activity, above all outside and if you have symptoms.',
-      very_poor: 'Cut down on activity, above all outside and if you have symptoms.',
+      poor: 'Consider less activity, especially outdoors and if you have symptoms.',
+      very_poor: 'Cut down on activity, especially outdoors and if you have symptoms.',
       extremely_poor: 'Avoid activity outdoors.',
     },
   },
@@ -87,7 +87,7 @@ export const en = {
       name: 'Nitrogen dioxide',
       main: 'Mainly nitrogen dioxide',
       description:
-        'A gas from burning fuel, above all in engines. It is highest beside busy roads at rush hour, and it irritates the airways.',
+        'A gas from burning fuel, mainly in engines. It is highest beside busy roads at rush hour, and it irritates the airways.',
     },
     ozone: {
       name: 'Ozone',
@@ -139,7 +139,7 @@ export const en = {
     band: {
       good: 'Usual activity',
       fair: 'Usual activity',
-      moderate: 'Sensitive: mind symptoms',
+      moderate: 'Sensitive: watch for symptoms',
       poor: 'Sensitive: consider less activity',
       very_poor: 'Sensitive: cut down activity',
       extremely_poor: 'Everyone: cut down activity',

@@ -20,7 +20,7 @@ export const hr = {
     message: '{{pollutant}}: izmjereno {{concentration}} ({{band}}). Savjeti vrijede za tu razinu.',
   },
   advice: {
-    title: 'Savjeti',
+    title: 'Savjeti prema zadnjem mjerenju',
     stale: 'Mjerenje je starije od 3 sata. Zrak je sada možda lošiji.',
     partial: 'Indeks ne obuhvaća dim i prašinu pa zrak može biti lošiji od prikazanog.',
     everyone: {
@@ -156,7 +156,7 @@ export const hr = {
     particles: {
       title: 'Za čestice vrijedi 24-satni prosjek',
       message:
-        'Prosjek se mijenja sporo. Kad je zadnji sat znatno lošiji, Lahor vas upozori i prikaže savjete za taj sat.',
+        'Prosjek se mijenja sporo. Kad je zadnji sat znatno lošiji, Lahor vas upozorava i prikazuje savjete za taj sat.',
     },
     sensitive: {
       title: 'Tko su osjetljive osobe?',

@@ -27,7 +27,7 @@ export function ReadingHero({ reading, isStale }: CurrentReading): ReactElement 
     <HeroCard tone={tone}>
       <View style={isCompact ? styles.summaryColumn : styles.summaryRow}>
         <IndexGauge reading={reading} isStale={isStale} />
-        <View accessible style={styles.text}>
+        <View accessible style={isCompact ? styles.textBelow : styles.textBeside}>
           <AppText variant="caption" weight="semibold" color={tone.onTint} centered={isCompact}>
             {t('common:indexName')}
           </AppText>
@@ -54,11 +54,12 @@ const styles = StyleSheet.create({
   summaryRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-evenly',
-    gap: spacing.md,
+    gap: spacing.lg,
     marginVertical: spacing.xs,
+    marginLeft: spacing.xs,
   },
   summaryColumn: { alignItems: 'center', gap: spacing.sm },
-  text: { flexShrink: 1, maxWidth: '100%' },
+  textBeside: { flex: 1 },
+  textBelow: { alignSelf: 'stretch' },
   advice: { padding: spacing.md, borderRadius: cornerRadius.card },
 });

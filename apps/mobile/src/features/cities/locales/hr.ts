@@ -1,5 +1,5 @@
 export const hr = {
-  switcherSubtitle: 'Za zrak, pelud, upozorenja i widgete',
+  switcherSubtitle: 'Vrijedi u cijeloj aplikaciji',
   search: 'Pretraži gradove',
   useLocation: 'Koristi moju lokaciju',
   locating: 'Tražimo najbliži grad…',
