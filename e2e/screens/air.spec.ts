@@ -6,6 +6,8 @@ import {
 } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 
+const OVERNIGHT_MS = 9 * 3_600_000;
+
 const waitForText = (page, text) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
 const waitForForecast = ({ page, text }) => waitForText(page, text.air.forecast.note);
@@ -86,6 +88,16 @@ captureScreen('air-offline', {
     await page.reload();
     await page.getByRole('button', { name: text.common.action.refresh }).click();
     await waitForText(page, text.common.refreshFailed.offline);
+  },
+});
+
+captureScreen('air-updating', {
+  show: async ({ page, text }) => {
+    await waitForForecast({ page, text });
+    await suspendRequests(page);
+    await page.clock.setSystemTime(Date.now() + OVERNIGHT_MS);
+    await page.reload();
+    await waitForText(page, text.common.freshness.updating);
   },
 });
 

@@ -38,7 +38,8 @@ it('warns about the last hour and keeps the official index', async () => {
 
 it('does not reassure on a reading without particles', async () => {
   await renderApp({ preferences: { cityId: 'varazdin' } });
-  expect(screen.getByText('Particles not measured')).toBeOnTheScreen();
+  // Once in the advice and once in the chart's legend.
+  expect(screen.getAllByText('Particles not measured')).toHaveLength(2);
   expect(screen.queryByText('A good time to be outside.')).toBeNull();
 });
 
