@@ -1,5 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 
+import { updatePreferences } from '@/store/preferences';
 import { createForecast } from '@test/air-fixtures';
 import { mockFailure, mockResponse } from '@test/api-server';
 import { createReading, createStatus } from '@test/fixtures';
@@ -96,6 +98,22 @@ it('recovers from a failed first load on retry', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   await waitForRequests();
   expect(screen.getByLabelText('Index 2 of 6')).toBeOnTheScreen();
+});
+
+it('does not pull the screen down on retry', async () => {
+  mockFailure('/*');
+  await renderApp();
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+  await waitForRequests();
+});
+
+it('discards the scroll position on a change of city', async () => {
+  await renderApp();
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  act(() => updatePreferences({ cityId: 'osijek' }));
+  await waitForRequests();
+  expect(screen.UNSAFE_getByType(ScrollView) === scrollView).toBe(false);
 });
 
 it.each([

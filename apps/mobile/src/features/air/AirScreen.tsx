@@ -52,6 +52,8 @@ export function AirScreen(): ReactElement {
 
   return (
     <ScreenLayout
+      // Another city starts at the top, where its index and warnings are.
+      key={cityId}
       navigation="tab"
       title={cityAir.city?.name ?? text.t('common:tab.air')}
       subtitle={formatSubtitle(cityAir, now, text)}
@@ -59,14 +61,13 @@ export function AirScreen(): ReactElement {
       trailing={<IndexExplanation />}
       refresh={refresh}
     >
-      <CityAirStatus cityAir={cityAir} now={now} refresh={refresh} skeleton={<AirSkeleton />} />
+      <CityAirStatus cityAir={cityAir} now={now} skeleton={<AirSkeleton />} />
       {cityAir.status === 'measured' && (
         <>
           <ReadingHero reading={cityAir.reading} isStale={cityAir.isStale} />
           <AirShortcuts cityId={cityAir.city.id} />
           <PollutantList reading={cityAir.reading} isStale={cityAir.isStale} />
           <HourlyChartCard
-            key={cityAir.city.id}
             cityId={cityAir.city.id}
             measure="index"
             now={now}

@@ -70,12 +70,7 @@ export function CityDetailScreen(): ReactElement {
       refresh={refresh}
       footer={cityAir.city && !isMyCity && <SetMyCityButton city={cityAir.city} />}
     >
-      <CityAirStatus
-        cityAir={cityAir}
-        now={now}
-        refresh={refresh}
-        skeleton={<CityDetailSkeleton />}
-      />
+      <CityAirStatus cityAir={cityAir} now={now} skeleton={<CityDetailSkeleton />} />
       {isLoaded && cityAir.city.monitored && <HistorySection cityId={cityId} now={now} />}
       {isLoaded && <ForecastSection cityId={cityId} now={now} />}
       {cityAir.status === 'measured' && (

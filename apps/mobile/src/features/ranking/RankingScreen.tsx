@@ -3,12 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { hasLoadFailed } from '@/api/query-state';
 import { useRefresh } from '@/api/use-refresh';
-import { EmptyView } from '@/components/EmptyView';
-import { ErrorView } from '@/components/ErrorView';
 import { ListCardCell } from '@/components/ListCard';
-import { LoadingView, SkeletonBox, SkeletonRows } from '@/components/LoadingView';
 import { ScreenLayout, useScrollProps } from '@/components/ScreenLayout';
 import { SectionTitle } from '@/components/Section';
 import { SegmentedPicker } from '@/components/SegmentedPicker';
@@ -16,13 +12,12 @@ import { AIR_SCREEN_RESOURCES, currentAirQuery } from '@/features/air/air-querie
 import { areAllReadingsStale, listMonitoredCities } from '@/features/air/city/monitored-cities';
 import { citiesQuery } from '@/features/cities/city-queries';
 import { FreshnessBanner } from '@/features/status/FreshnessBanner';
-import { cornerRadius, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { useNow } from '@/time/use-now';
 
 import { rankCities, RANKING_ORDERS, type RankingOrder, type RankingSection } from './city-ranking';
+import { RankingPlaceholder, VISIBLE_ROW_COUNT } from './RankingPlaceholder';
 import { RankingRow } from './RankingRow';
-
-const VISIBLE_ROW_COUNT = 12;
 
 function SectionHeader({ status }: { status: RankingSection['key'] }): ReactElement | null {
   const { t } = useTranslation();
@@ -32,7 +27,7 @@ function SectionHeader({ status }: { status: RankingSection['key'] }): ReactElem
 }
 
 export function RankingScreen(): ReactElement {
-  const { t } = useTranslation(['ranking', 'common']);
+  const { t } = useTranslation('ranking');
   const [order, setOrder] = useState<RankingOrder>('bestFirst');
   const now = useNow();
   const cities = useQuery(citiesQuery);
@@ -43,30 +38,6 @@ export function RankingScreen(): ReactElement {
   const monitoredCities = listMonitoredCities(cities.data ?? [], readings, now);
   const sections = readings.length > 0 ? rankCities(monitoredCities, order) : [];
   const hasRankedCities = sections.some((section) => section.key === 'fresh');
-
-  function renderPlaceholder(): ReactElement {
-    if (hasLoadFailed(cities, air)) return <ErrorView refresh={refresh} />;
-    if (!cities.data || !air.data) {
-      return (
-        <LoadingView>
-          <SkeletonBox height={MIN_TOUCH_SIZE} borderRadius={cornerRadius.button} />
-          <SkeletonRows rowCount={VISIBLE_ROW_COUNT} />
-        </LoadingView>
-      );
-    }
-    return (
-      <EmptyView
-        icon="podium-outline"
-        title={t('common:noCurrentReading')}
-        message={t('empty')}
-        action={{
-          label: t('common:action.refresh'),
-          onPress: refresh.start,
-          busy: refresh.isRefreshing,
-        }}
-      />
-    );
-  }
 
   return (
     <ScreenLayout title={t('title')} subtitle={t('subtitle')} scrollable={false}>
@@ -89,7 +60,7 @@ export function RankingScreen(): ReactElement {
             )}
           </View>
         }
-        ListEmptyComponent={renderPlaceholder()}
+        ListEmptyComponent={RankingPlaceholder}
         renderSectionHeader={({ section }) => <SectionHeader status={section.key} />}
         renderItem={({ item, index, section }) => (
           <ListCardCell index={index} rowCount={section.data.length}>

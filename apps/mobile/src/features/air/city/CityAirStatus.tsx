@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Refresh } from '@/api/use-refresh';
+import { useRefresh } from '@/api/use-refresh';
 import { EmptyView } from '@/components/EmptyView';
 import { ErrorView } from '@/components/ErrorView';
 import { LoadingView } from '@/components/LoadingView';
 import { FreshnessBanner } from '@/features/status/FreshnessBanner';
 
-import { currentAirQuery } from '../air-queries';
+import { AIR_SCREEN_RESOURCES, currentAirQuery } from '../air-queries';
 import { useAirText } from '../air-text';
 import { hasStaleReading, type CityAir } from './city-air';
 import { MissingReadingHero } from './MissingReadingHero';
@@ -17,19 +17,14 @@ import { NearbyReadings } from './NearbyReadings';
 interface CityAirStatusProps {
   cityAir: CityAir;
   now: number;
-  refresh: Refresh;
   skeleton: ReactNode;
 }
 
 /** The top of both air screens: why the reading is absent or may be out of date, if it is. */
-export function CityAirStatus({
-  cityAir,
-  now,
-  refresh,
-  skeleton,
-}: CityAirStatusProps): ReactElement {
+export function CityAirStatus({ cityAir, now, skeleton }: CityAirStatusProps): ReactElement {
   const { t } = useAirText();
   const readings = useQuery(currentAirQuery);
+  const refresh = useRefresh(AIR_SCREEN_RESOURCES);
 
   if (cityAir.status === 'loading') return <LoadingView>{skeleton}</LoadingView>;
   if (cityAir.status === 'failed') return <ErrorView refresh={refresh} />;
