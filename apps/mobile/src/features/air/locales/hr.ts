@@ -45,7 +45,7 @@ export const hr = {
   },
   missingReading: {
     noStation: {
-      subtitle: 'U ovom gradu nema mjerne postaje',
+      subtitle: 'Nema mjerne postaje',
       message: 'Ovdje se zrak ne mjeri. Najbliže postaje i prognoza daju okvirnu sliku.',
     },
     notReporting: {
