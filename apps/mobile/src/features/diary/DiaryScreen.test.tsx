@@ -87,6 +87,13 @@ describe('overview', () => {
     expect(screen.getByText('Ragweed high · forecast')).toBeOnTheScreen();
   });
 
+  it('completes an entry of a previous region once the national levels are cached', async () => {
+    await storeEntries([createEntry(TODAY, { pollen: createPollenCopies({ ragweed: 1 }, false) })]);
+    await renderApp({ url: '/pollen-week', preferences: { cityId: 'osijek' } });
+    const [{ conditions }] = await readStoredEntries();
+    expect(conditions.pollen).toContainEqual({ allergenId: 'ragweed', level: 3, measured: true });
+  });
+
   it('reads only the month on screen out of ten years', async () => {
     await storeEntries(createSeasonEntries(TODAY, 3653));
     await renderApp({ url: '/more' });

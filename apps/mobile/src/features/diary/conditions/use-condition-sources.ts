@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { createAirTrendQuery } from '@/features/air/air-queries';
 import { citiesQuery } from '@/features/cities/city-queries';
-import { createRegionPollenQuery } from '@/features/pollen/pollen-queries';
+import { createRegionPollenQuery, nationalPollenQuery } from '@/features/pollen/pollen-queries';
 import { usePreferences } from '@/store/preferences';
 
 import type { ConditionSources } from './day-conditions';
@@ -21,17 +21,22 @@ export function useConditionSources(mode: 'cache' | 'network' = 'cache'): Condit
 
   const pollenQueries = city ? [{ ...createRegionPollenQuery(city.regionId), enabled }] : [];
   const airQueries = airCity ? [{ ...createAirTrendQuery(airCity.id, 30), enabled }] : [];
-  const pollenLevels = useQueries({ queries: pollenQueries })[0]?.data;
+  const regionLevels = useQueries({ queries: pollenQueries })[0]?.data;
   const airTrend = useQueries({ queries: airQueries })[0]?.data;
+  // Cached by the pollen map and ranking. It completes the entries of a previous region.
+  const nationalLevels = useQuery({ ...nationalPollenQuery, enabled: false }).data;
 
   return useMemo(
     () => ({
       cityId,
       cities: cities ?? [],
-      pollenLevels: pollenLevels ?? [],
+      pollenLevels: [
+        ...(regionLevels ?? []),
+        ...(nationalLevels ?? []).filter((row) => row.measured && row.regionId !== city?.regionId),
+      ],
       airCity,
       airTrend: airTrend ?? [],
     }),
-    [cityId, cities, pollenLevels, airCity, airTrend],
+    [cityId, cities, city, regionLevels, nationalLevels, airCity, airTrend],
   );
 }
