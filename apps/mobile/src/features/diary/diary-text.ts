@@ -50,8 +50,23 @@ export function qualifyAirLabel(
   ]);
 }
 
-export function formatMonthList(months: readonly string[], { formatDate }: Formatter): string {
-  return months.map((month) => formatDate(`${month}-01`, 'month')).join(', ');
+export function formatMonthTitle(month: string, { formatDate }: Formatter): string {
+  return formatDate(`${month}-01`, 'month');
+}
+
+/** Formats `months` (YYYY-MM) for the middle of a sentence, where Croatian writes them in lower case. */
+export function formatMonthList(
+  months: readonly string[],
+  { t, formatMonth }: TextContext,
+): string {
+  return months
+    .map((month) =>
+      t('monthInSentence', {
+        month: formatMonth(Number(month.slice(5)), 'long'),
+        year: month.slice(0, 4),
+      }),
+    )
+    .join(', ');
 }
 
 export function formatPeriod({ startDate, endDate }: Period, { formatDate }: Formatter): string {

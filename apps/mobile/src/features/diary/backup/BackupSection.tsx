@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useServices } from '@/adapters/services';
@@ -8,20 +7,20 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { Section } from '@/components/Section';
-import { useFormatter } from '@/i18n/formatter';
 import { showToast } from '@/store/toast';
 import { useNow } from '@/time/use-now';
 
 import { getLocalDate } from '../diary-dates';
 import { formatMonthList } from '../diary-text';
 import { useAsyncAction } from '../use-async-action';
+import { useTextContext } from '../use-text-context';
 import { collectBackup } from './backup-export';
 import { serializeBackup } from './backup-format';
 import { ImportBackupRow } from './ImportBackupRow';
 
 export function BackupSection(): ReactElement {
-  const { t } = useTranslation('diary');
-  const formatter = useFormatter();
+  const context = useTextContext();
+  const { t } = context;
   const { files } = useServices();
   const now = useNow();
   const [reportedMonths, setReportedMonths] = useState<string[]>([]);
@@ -45,7 +44,7 @@ export function BackupSection(): ReactElement {
           icon="warning-outline"
           title={t('backup.incompleteTitle')}
           message={t('backup.incompleteMessage', {
-            months: formatMonthList(reportedMonths, formatter),
+            months: formatMonthList(reportedMonths, context),
           })}
           action={{
             label: t('backup.saveAnyway'),

@@ -11,7 +11,7 @@ import { useFormatter } from '@/i18n/formatter';
 import { spacing } from '@/theme/tokens';
 
 import { getMonth, MIN_ENTRY_DATE, shiftMonth } from '../diary-dates';
-import { formatMonthList } from '../diary-text';
+import { formatMonthTitle } from '../diary-text';
 import { useDiaryStore } from '../storage/diary-store';
 import { DayGrid, MAX_CALENDAR_FONT_SCALE, type DayGridProps } from './DayGrid';
 import { MonthGrid } from './MonthGrid';
@@ -61,7 +61,7 @@ export function DiaryCalendar({ onChangeMonth, ...gridProps }: DiaryCalendarProp
             maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
             style={styles.title}
           >
-            {view === 'days' ? formatMonthList([month], formatter) : month.slice(0, 4)}
+            {view === 'days' ? formatMonthTitle(month, formatter) : month.slice(0, 4)}
           </AppText>
           <Icon name={view === 'days' ? 'chevron-down' : 'chevron-up'} size={16} />
         </PressableView>

@@ -9,7 +9,7 @@ import { usePalette } from '@/theme/theme';
 import { cornerRadius, spacing } from '@/theme/tokens';
 
 import { shiftMonth } from '../diary-dates';
-import { formatMonthList } from '../diary-text';
+import { formatMonthTitle } from '../diary-text';
 
 interface MonthGridProps {
   selectedMonth: string;
@@ -38,7 +38,7 @@ export function MonthGrid({
         return (
           <PressableView
             key={month}
-            aria-label={formatMonthList([month], formatter)}
+            aria-label={formatMonthTitle(month, formatter)}
             disabled={month > lastMonth}
             onPress={() => onSelectMonth(month)}
             style={[styles.month, { backgroundColor, borderColor }]}

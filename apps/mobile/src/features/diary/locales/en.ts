@@ -1,7 +1,8 @@
 export const en = {
   subtitle: 'Stored only on this phone',
-  dayCount_one: '{{count}} day',
-  dayCount_other: '{{count}} days',
+  dayCount_one: '{{count}}\u00a0day',
+  dayCount_other: '{{count}}\u00a0days',
+  monthInSentence: '{{month}} {{year}}',
   noEntry: 'No entry',
   score: {
     '0': 'No symptoms',
@@ -20,7 +21,7 @@ export const en = {
     wheeze: 'Wheeze',
   },
   medication: 'Medication',
-  tookMedication: 'took\u00a0medication',
+  tookMedication: 'Took medication',
   today: {
     date: 'Today, {{date}}',
     question: 'How do you feel today?',

@@ -1,8 +1,9 @@
 export const hr = {
-  subtitle: 'Sprema se samo na ovom telefonu',
-  dayCount_one: '{{count}} dan',
-  dayCount_few: '{{count}} dana',
-  dayCount_other: '{{count}} dana',
+  subtitle: 'Samo na ovom telefonu',
+  dayCount_one: '{{count}}\u00a0dan',
+  dayCount_few: '{{count}}\u00a0dana',
+  dayCount_other: '{{count}}\u00a0dana',
+  monthInSentence: '{{month}} {{year}}.',
   noEntry: 'Nema unosa',
   score: {
     '0': 'Bez simptoma',
@@ -21,7 +22,7 @@ export const hr = {
     wheeze: 'Piskanje u prsima',
   },
   medication: 'Lijek',
-  tookMedication: 'uzet\u00a0lijek',
+  tookMedication: 'Uzet lijek',
   today: {
     date: 'Danas, {{date}}',
     question: 'Kako se danas osjećate?',
@@ -109,7 +110,7 @@ export const hr = {
   },
   patterns: {
     title: 'Vaši trendovi',
-    subtitle: 'Vaši simptomi uz razine peludi',
+    subtitle: 'Simptomi uz pelud',
     period: 'Razdoblje',
     chart: 'Simptomi i pelud',
     allergen: 'Pelud na grafikonu',
@@ -132,7 +133,7 @@ export const hr = {
     tooFewDaysMessage:
       '{{names}}. Za usporedbu treba zabilježiti barem {{minDayCount}} dana s višom i {{minDayCount}} s nižom razinom.',
     disclaimer:
-      'Ove brojke ne pokazuju što uzrokuje simptome: sezone se preklapaju, a utječu i prehlade, vrijeme i lijekovi.',
+      'Ove brojke ne pokazuju što uzrokuje simptome: sezone se preklapaju, a ulogu imaju i prehlade, vrijeme i lijekovi.',
     emptyTitle: 'Nema unosa u ovom razdoblju',
     emptyMessage: 'Zabilježite nekoliko dana i ovdje ćete vidjeti svoje ocjene uz razine peludi.',
     logToday: 'Dodaj današnji unos',
@@ -182,7 +183,7 @@ export const hr = {
     action: 'Uvezi kopiju',
     hint: 'Najprije ćete vidjeti što se mijenja',
     title: 'Uvesti ovu kopiju?',
-    nothingNewTitle: 'Nema ničega za uvoz',
+    nothingNewTitle: 'Nema novih unosa',
     added: 'Novi unosi za dodavanje',
     replaced: 'Stariji unosi za zamjenu',
     kept: 'Već ažurni unosi',

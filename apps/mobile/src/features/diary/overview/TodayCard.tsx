@@ -65,7 +65,7 @@ export function TodayCard({ today, entry }: TodayCardProps): ReactElement {
         score={entry.score}
         dateLabel={dateLabel}
         trailing={
-          <RoundIconButton icon="pencil-outline" label={t('today.edit')} onPress={editEntry} />
+          <RoundIconButton icon="create-outline" label={t('today.edit')} onPress={editEntry} />
         }
       />
       <EntryDetails entry={entry} />

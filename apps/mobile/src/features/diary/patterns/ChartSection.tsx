@@ -28,14 +28,16 @@ function ScoreLegend(): ReactElement {
               {title}
             </AppText>
           )}
-          {items.map(({ label, color }) => (
-            <View key={label} style={styles.legendItem}>
-              <View style={[styles[shape], { backgroundColor: color }]} />
-              <AppText variant="caption" secondary>
-                {label}
-              </AppText>
-            </View>
-          ))}
+          <View style={styles.legendGroup}>
+            {items.map(({ label, color }) => (
+              <View key={label} style={styles.legendItem}>
+                <View style={[styles[shape], { backgroundColor: color }]} />
+                <AppText variant="caption" secondary>
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </View>
         </View>
       ))}
     </View>
@@ -51,7 +53,6 @@ interface ChartSectionProps {
 export function ChartSection({ period, entries }: ChartSectionProps): ReactElement {
   const context = useTextContext();
   const { t } = context;
-  const palette = usePalette();
   const followedIds = usePreferences((preferences) => preferences.followedAllergenIds);
   const allergenIds = listRelevantAllergenIds(entries, followedIds);
   const [selection, setSelection] = useState<{ allergenId: string | undefined }>();
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
   chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   legend: { gap: spacing.xs },
   legendGroup: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,

@@ -52,13 +52,15 @@ function DateField({ label, date, today, onChange }: DateFieldProps): ReactEleme
         <Icon name="calendar-outline" size={18} />
       </PressableView>
       <ModalSheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <DiaryCalendar
-          month={month}
-          today={today}
-          markedDate={date}
-          onChangeMonth={setMonth}
-          onSelectDate={selectDate}
-        />
+        <View style={styles.calendar}>
+          <DiaryCalendar
+            month={month}
+            today={today}
+            markedDate={date}
+            onChangeMonth={setMonth}
+            onSelectDate={selectDate}
+          />
+        </View>
       </ModalSheet>
     </>
   );
@@ -114,6 +116,8 @@ export function PeriodPicker({
 }
 
 const styles = StyleSheet.create({
+  // The height of six weeks. The sheet grows upwards, so its month arrows would otherwise move.
+  calendar: { minHeight: 388 },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   field: {
     flexGrow: 1,

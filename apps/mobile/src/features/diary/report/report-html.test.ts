@@ -89,6 +89,11 @@ it('names the months that could not be read', () => {
   );
 });
 
+it('writes a Croatian month in lower case inside a sentence', () => {
+  const options = { language: 'hr', unreadableMonths: ['2026-07'] };
+  expect(renderText([createEntry(TODAY)], options)).toContain('pročitati: srpanj 2026.');
+});
+
 it('breaks the score line at a day without an entry', () => {
   const entries = ['2026-08-25', '2026-08-26', TODAY].map((date) => createEntry(date));
   expect(renderHtml(entries).match(/<polyline/g)).toHaveLength(2);

@@ -5,7 +5,7 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { useFormatter } from '@/i18n/formatter';
 import { showToast } from '@/store/toast';
 
-import { formatMonthList } from '../diary-text';
+import { formatMonthTitle } from '../diary-text';
 import { useAsyncAction } from '../use-async-action';
 import { loadMonths, repairMonth } from './diary-store';
 import type { MonthRow } from './month-storage';
@@ -29,7 +29,7 @@ export function UnreadableMonthBanners({ rows }: { rows: readonly MonthRow[] }):
       <NoticeBanner
         key={month}
         icon="warning-outline"
-        title={t('storage.failedTitle', { month: formatMonthList([month], formatter) })}
+        title={t('storage.failedTitle', { month: formatMonthTitle(month, formatter) })}
         message={t(status === 'corrupt' ? 'storage.corruptMessage' : 'storage.failedMessage')}
         action={
           status === 'corrupt'
