@@ -1,4 +1,9 @@
-import { enableAirplaneMode, failRequests, transformResponse } from '../support/app';
+import {
+  enableAirplaneMode,
+  failRequests,
+  suspendRequests,
+  transformResponse,
+} from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 
 const DENIED_PERMISSION = { 'dev/notification-permission': 'denied' };
@@ -23,10 +28,17 @@ function captureAlerts(name, status, { interact, ...options } = {}) {
 captureAlerts('off', 'off');
 captureAlerts('on', 'on', { preferences: ALERTS_ON });
 captureAlerts('revoked', 'blocked', { preferences: ALERTS_ON, storage: DENIED_PERMISSION });
+captureAlerts('air-blocked', 'airBlocked', {
+  preferences: ALERTS_ON,
+  storage: { 'dev/notification-permission': 'air-blocked' },
+});
 captureAlerts('no-particles', 'on', {
   preferences: { ...ALERTS_ON, cityId: 'vodnjan', quietTo: '22:00' },
 });
-captureAlerts('no-reading', 'on', { preferences: { ...ALERTS_ON, cityId: 'ploce' } });
+captureAlerts('no-reading', 'on', {
+  preferences: { ...ALERTS_ON, cityId: 'ploce' },
+  prepare: ({ page }) => transformResponse(page, '/pollen/levels', () => []),
+});
 captureAlerts('no-source', 'noSource', {
   preferences: { ...ALERTS_ON, cityId: 'imotski', followedAllergenIds: [] },
 });
@@ -44,6 +56,11 @@ captureAlerts('offline', 'on', {
     await page.reload();
     await page.getByText(text.offline.message).waitFor();
   },
+});
+
+captureAlerts('saving', 'saving', {
+  preferences: ALERTS_ON,
+  prepare: ({ page }) => suspendRequests(page, '/subscriptions'),
 });
 
 captureAlerts('server-error', 'unsynced', {

@@ -41,6 +41,7 @@ const SCENARIO_CONTROLS = [
 const PERMISSION_OPTIONS = [
   { value: 'granted', label: 'Allow' },
   { value: 'denied', label: 'Deny' },
+  { value: 'air-blocked', label: 'Block air' },
 ] as const;
 
 /** The server counts the daily limit per install id. */

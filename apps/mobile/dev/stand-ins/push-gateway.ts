@@ -3,9 +3,11 @@ import { focusManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import type {
+  AlertKind,
   AlertNotification,
   NotificationHandler,
   PushGateway,
+  PushPermission,
 } from '@/adapters/push/push-gateway';
 
 import { fetchNotifications } from '../panel/dev-api';
@@ -15,7 +17,8 @@ const PERMISSION_STORAGE_KEY = 'dev/notification-permission';
 const LAST_NOTIFICATION_STORAGE_KEY = 'dev/last-notification-id';
 const POLL_INTERVAL_MS = 2000;
 
-export type DevPermission = 'granted' | 'denied';
+/** `air-blocked` stands for an Android phone that blocks the air channel alone. */
+export type DevPermission = 'granted' | 'denied' | 'air-blocked';
 
 /** The received notifications that have been neither opened nor dismissed. */
 export const useNotificationTray = create<{ notifications: AlertNotification[] }>(() => ({
@@ -26,7 +29,14 @@ const receiveHandlers = new Set<NotificationHandler>();
 const openHandlers = new Set<NotificationHandler>();
 
 export async function readDevPermission(): Promise<DevPermission> {
-  return (await AsyncStorage.getItem(PERMISSION_STORAGE_KEY)) === 'denied' ? 'denied' : 'granted';
+  const permission = await AsyncStorage.getItem(PERMISSION_STORAGE_KEY);
+  return permission === 'denied' || permission === 'air-blocked' ? permission : 'granted';
+}
+
+async function readPushPermission(kind?: AlertKind): Promise<PushPermission> {
+  const permission = await readDevPermission();
+  if (permission !== 'air-blocked') return permission;
+  return kind === 'air' ? 'denied' : 'granted';
 }
 
 /** Acts like changing the permission in the system settings and returning to the app. */
@@ -62,7 +72,7 @@ async function showNewNotifications(token: string): Promise<void> {
   const firstNewIndex = notifications.findIndex(({ id }) => id === lastId) + 1;
   for (const notification of notifications.slice(firstNewIndex)) {
     await AsyncStorage.setItem(LAST_NOTIFICATION_STORAGE_KEY, notification.id);
-    if ((await readDevPermission()) === 'granted') showNotification(notification);
+    if ((await readPushPermission(notification.kind)) === 'granted') showNotification(notification);
   }
 }
 
@@ -86,7 +96,7 @@ export function createDevPushGateway(): PushGateway {
       );
       return token;
     },
-    permissionStatus: readDevPermission,
+    permissionStatus: readPushPermission,
     onReceive: (handler) => addHandler(receiveHandlers, handler),
     onOpen: (handler) => addHandler(openHandlers, handler),
     // The token is derived from the install id, so the platform never replaces it.

@@ -6,10 +6,11 @@ import { createExpoPushGateway } from './expo-push-gateway';
 jest.mock('expo-notifications', () => {
   const createListenerMock = () => jest.fn(() => ({ remove: jest.fn() }));
   return {
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { NONE: 2, HIGH: 6 },
     PermissionStatus: { GRANTED: 'granted' },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
+    getNotificationChannelAsync: jest.fn(),
     getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
     getDevicePushTokenAsync: jest.fn(),
@@ -74,6 +75,16 @@ it('reads the permission without a prompt', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
   expect(await gateway.permissionStatus()).toBe('undetermined');
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['blocked', { importance: 2 }, Platform.OS === 'android' ? 'denied' : 'granted'],
+  ['enabled', { importance: 6 }, 'granted'],
+  ['missing', null, 'granted'],
+])('reads the permission of a kind whose channel is %s', async (_state, channel, expected) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  Notifications.getNotificationChannelAsync.mockResolvedValue(channel);
+  expect(await gateway.permissionStatus('air')).toBe(expected);
 });
 
 it('shows a banner in the foreground', async () => {

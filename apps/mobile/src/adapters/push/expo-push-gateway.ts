@@ -4,7 +4,13 @@ import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n/i18n';
 
-import { ALERT_KINDS, type NotificationHandler, type PushGateway } from './push-gateway';
+import {
+  ALERT_KINDS,
+  type AlertKind,
+  type NotificationHandler,
+  type PushGateway,
+  type PushPermission,
+} from './push-gateway';
 
 /** Without a connection, iOS neither issues a token nor reports an error. */
 const TOKEN_TIMEOUT_MS = 5000;
@@ -43,6 +49,14 @@ async function register(): Promise<string | null> {
   return formatToken(await fetchDeviceToken());
 }
 
+async function readPermission(kind?: AlertKind): Promise<PushPermission> {
+  if (kind && Platform.OS === 'android') {
+    const channel = await Notifications.getNotificationChannelAsync(kind);
+    if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
+  }
+  return (await Notifications.getPermissionsAsync()).status;
+}
+
 /** Ignores a notification whose kind this release does not know. */
 function forwardNotification(
   { request }: Notifications.Notification,
@@ -78,7 +92,7 @@ export function createExpoPushGateway(): PushGateway {
 
   return {
     register,
-    permissionStatus: async () => (await Notifications.getPermissionsAsync()).status,
+    permissionStatus: readPermission,
     onReceive(handler) {
       const subscription = Notifications.addNotificationReceivedListener((notification) =>
         forwardNotification(notification, handler),

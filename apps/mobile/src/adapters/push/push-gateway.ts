@@ -18,8 +18,8 @@ export interface PushGateway {
    * prefix, or null if permission is denied. Rejects if the platform issues no token, as offline.
    */
   register: (installId: string) => Promise<string | null>;
-  /** Never shows a prompt. */
-  permissionStatus: () => Promise<PushPermission>;
+  /** Never shows a prompt. With `kind`, a blocked Android channel of that kind also gives `denied`. */
+  permissionStatus: (kind?: AlertKind) => Promise<PushPermission>;
   /** Reports a notification that arrives while the app is in the foreground. */
   onReceive: (handler: NotificationHandler) => Unsubscribe;
   /** Reports each tap on a notification once, including the tap that launched the app. */

@@ -8,6 +8,7 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { SwitchRow } from '@/components/SwitchRow';
 import { spacing } from '@/theme/tokens';
 
+import { isAnyKindPermitted, useDeliveryStore } from './delivery-store';
 import { useAlertToggle } from './use-alert-toggle';
 import { useDeliveryStatus } from './use-delivery-status';
 
@@ -23,6 +24,7 @@ export function AlertSwitch({ kind, sourceName }: AlertSwitchProps): ReactElemen
   const { pushGateway } = useServices();
   const { isOn, isTurningOn, isDenied, setOn } = useAlertToggle(kind);
   const isUnavailable = useDeliveryStatus() === 'unavailable';
+  const isOtherKindPermitted = useDeliveryStore(isAnyKindPermitted);
   const schedule = sourceName && t(`${kind}.schedule`, { city: sourceName });
   return (
     <View>
@@ -38,7 +40,7 @@ export function AlertSwitch({ kind, sourceName }: AlertSwitchProps): ReactElemen
           <NoticeBanner
             icon="notifications-off-outline"
             title={t('denied.title')}
-            message={t('denied.message')}
+            message={t(isOtherKindPermitted ? `status.${kind}Blocked.message` : 'denied.message')}
             action={{ label: t('openSettings'), onPress: () => void pushGateway.openSettings() }}
           />
         </View>

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { mockResponse } from '@test/api-server';
 import { createFakePushGateway } from '@test/fakes/push-gateway';
-import { createStatus } from '@test/fixtures';
+import { createPollenLevel, createStatus } from '@test/fixtures';
 import { INSTALL_ID, renderApp, restartApp, setOnline, waitForRequests } from '@test/render-app';
 import { AIR_ALERT_ON, mockSubscriptionServer, pressSwitch } from '@test/subscription-server';
 
@@ -55,6 +55,24 @@ it('acceptance 10: a denied permission is explained with a settings link, and th
   expect(screen.getByRole('switch', { name: /Air alerts/ })).not.toBeChecked();
   expect(pushGateway.openSettings).toHaveBeenCalledTimes(1);
   expect(server.requestCount).toBe(0);
+});
+
+it('names a blocked channel and leaves its toggle off', async () => {
+  const pushGateway = await renderAlerts({}, { permission: 'granted' });
+  pushGateway.permissionStatus = async (kind) => (kind === 'air' ? 'denied' : 'granted');
+  await pressSwitch(/Air alerts/);
+  expect(screen.getByText(/open Notifications and allow “Air alerts”/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: /Air alerts/ })).not.toBeChecked();
+});
+
+it('says that alerts are on only after the server has confirmed them', async () => {
+  await renderAlerts();
+  let releaseResponse;
+  server.responseGate = new Promise((resolve) => (releaseResponse = resolve));
+  await pressSwitch(/Air alerts/);
+  expect(screen.getByText('Saving your choices…')).toBeOnTheScreen();
+  releaseResponse();
+  expect(await screen.findByText('Alerts are on')).toBeOnTheScreen();
 });
 
 it('sends the followed allergens and level 2 with the pollen toggle', async () => {
@@ -124,4 +142,10 @@ it.each([
 ])('with %j, says %s', async (preferences, expectedText) => {
   await renderAlerts(preferences);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('says that no pollen alert can be sent while the station has no levels for today', async () => {
+  mockResponse('/pollen/levels', [createPollenLevel('ragweed', 3, { date: '2026-08-24' })]);
+  await renderAlerts();
+  expect(screen.getByText(/until the station reports again/)).toBeOnTheScreen();
 });

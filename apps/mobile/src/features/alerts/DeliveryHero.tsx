@@ -15,8 +15,11 @@ import { useDeliveryStatus } from './use-delivery-status';
 const APPEARANCES = {
   on: { toneName: 'primary', bellState: 'ringing' },
   off: { toneName: 'primary', bellState: 'idle' },
+  saving: { toneName: 'primary', bellState: 'idle' },
   unavailable: { toneName: 'neutral', bellState: 'muted' },
   blocked: { toneName: 'warning', bellState: 'muted' },
+  airBlocked: { toneName: 'warning', bellState: 'muted' },
+  pollenBlocked: { toneName: 'warning', bellState: 'muted' },
   unsynced: { toneName: 'neutral', bellState: 'idle' },
   noSource: { toneName: 'neutral', bellState: 'idle' },
 } as const;
@@ -43,7 +46,7 @@ export function DeliveryHero(): ReactElement {
         </AppText>
       </View>
       <AppText>{t(`status.${status}.message`)}</AppText>
-      {status === 'blocked' && (
+      {toneName === 'warning' && (
         <ActionButton
           icon="settings-outline"
           label={t('openSettings')}

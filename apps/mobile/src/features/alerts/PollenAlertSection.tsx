@@ -14,6 +14,7 @@ import { updatePreferences, usePreferences } from '@/store/preferences';
 import { usePalette } from '@/theme/theme';
 
 import { AlertSwitch } from './AlertSwitch';
+import { PollenCoverageNotice } from './PollenCoverageNotice';
 import { ThresholdRow } from './ThresholdRow';
 
 const THRESHOLD_LEVEL_NAMES = ['low', 'moderate', 'high'] as const;
@@ -68,6 +69,7 @@ export function PollenAlertSection(): ReactElement {
           action={{ label: t('pollen.chooseAllergens'), onPress: openAllergenPicker }}
         />
       )}
+      {city && <PollenCoverageNotice regionId={city.regionId} />}
     </Section>
   );
 }

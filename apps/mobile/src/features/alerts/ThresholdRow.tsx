@@ -6,7 +6,7 @@ import { DigitBadge } from '@/components/DigitBadge';
 import { ListRow } from '@/components/ListRow';
 import type { Tone } from '@/theme/palette';
 
-export interface ThresholdOption<Value> {
+interface ThresholdOption<Value> {
   value: Value;
   /** The threshold's number on its scale. */
   level: number;

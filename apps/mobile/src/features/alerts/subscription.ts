@@ -1,8 +1,15 @@
+import { ALERT_KINDS, type AlertKind } from '@/adapters/push/push-gateway';
 import type { City, Subscription } from '@/api/generated';
 import type { Preferences } from '@/store/preferences';
 
-export function hasAlertsOn({ alertAir, alertPollen }: Preferences): boolean {
-  return alertAir.on || alertPollen.on;
+export const ALERT_PREFERENCE_KEYS = { air: 'alertAir', pollen: 'alertPollen' } as const;
+
+export function listEnabledKinds(preferences: Preferences): AlertKind[] {
+  return ALERT_KINDS.filter((kind) => preferences[ALERT_PREFERENCE_KEYS[kind]].on);
+}
+
+export function hasAlertsOn(preferences: Preferences): boolean {
+  return listEnabledKinds(preferences).length > 0;
 }
 
 /** Returns everything that the server learns about an installation, apart from its language. */

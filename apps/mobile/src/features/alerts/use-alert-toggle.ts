@@ -4,9 +4,8 @@ import type { AlertKind } from '@/adapters/push/push-gateway';
 import { useServices } from '@/adapters/services';
 import { updatePreferences, usePreferences } from '@/store/preferences';
 
-import { useDeliveryStore } from './delivery-store';
-
-const PREFERENCE_KEYS = { air: 'alertAir', pollen: 'alertPollen' } as const;
+import { refreshPermissions, useDeliveryStore } from './delivery-store';
+import { ALERT_PREFERENCE_KEYS } from './subscription';
 
 interface AlertToggle {
   isOn: boolean;
@@ -18,28 +17,20 @@ interface AlertToggle {
 
 export function useAlertToggle(kind: AlertKind): AlertToggle {
   const { pushGateway } = useServices();
-  const preferenceKey = PREFERENCE_KEYS[kind];
+  const preferenceKey = ALERT_PREFERENCE_KEYS[kind];
   const isOn = usePreferences((preferences) => preferences[preferenceKey].on);
-  const isPermitted = useDeliveryStore(({ permission }) => permission === 'granted');
+  const isPermitted = useDeliveryStore(({ permissions }) => permissions?.[kind] === 'granted');
   const [requestState, setRequestState] = useState<'idle' | 'pending' | 'denied'>('idle');
 
   function saveToggle(on: boolean): void {
     updatePreferences({ [preferenceKey]: { ...usePreferences.getState()[preferenceKey], on } });
   }
 
-  async function requestPermission(): Promise<boolean> {
-    try {
-      return (await pushGateway.register(usePreferences.getState().installId)) !== null;
-    } catch {
-      // Only the token is missing. The subscription sync requests it until it arrives.
-      return (await pushGateway.permissionStatus()) === 'granted';
-    }
-  }
-
-  async function turnOn(): Promise<void> {
+  async function enableAlert(): Promise<void> {
     setRequestState('pending');
-    const isGranted = await requestPermission();
-    useDeliveryStore.setState({ permission: isGranted ? 'granted' : 'denied' });
+    // This call is for the prompt. The subscription sync requests the token until it arrives.
+    await pushGateway.register(usePreferences.getState().installId).catch(() => null);
+    const isGranted = (await refreshPermissions(pushGateway))[kind] === 'granted';
     if (isGranted) saveToggle(true);
     setRequestState(isGranted ? 'idle' : 'denied');
   }
@@ -48,6 +39,6 @@ export function useAlertToggle(kind: AlertKind): AlertToggle {
     isOn,
     isTurningOn: requestState === 'pending',
     isDenied: requestState === 'denied' && !isPermitted,
-    setOn: (on) => (on ? void turnOn() : saveToggle(false)),
+    setOn: (on) => (on ? void enableAlert() : saveToggle(false)),
   };
 }

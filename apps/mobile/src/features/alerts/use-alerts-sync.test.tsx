@@ -60,14 +60,14 @@ describe('the subscription', () => {
 
   it('ends with the last change when an earlier request is slow', async () => {
     await renderSubscribedApp();
-    let openGate;
-    server.responseGate = new Promise((resolve) => (openGate = resolve));
+    let releaseResponse;
+    server.responseGate = new Promise((resolve) => (releaseResponse = resolve));
     await changePreferences({ cityId: 'split' });
     await waitFor(() => expect(server.requestCount).toBe(2));
     server.responseGate = undefined;
     await changePreferences({ cityId: 'solin' });
     await changePreferences({ cityId: 'osijek' });
-    openGate();
+    releaseResponse();
     await server.expectSubscription({ cityId: 'osijek' });
     expect(server.requestCount).toBe(3);
   });

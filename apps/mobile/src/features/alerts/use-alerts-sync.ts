@@ -6,7 +6,7 @@ import type { AlertNotification } from '@/adapters/push/push-gateway';
 import { useServices } from '@/adapters/services';
 import { queryClient } from '@/api/query-client';
 
-import { useDeliveryStore } from './delivery-store';
+import { refreshPermissions } from './delivery-store';
 import { useSubscriptionSync } from './use-subscription-sync';
 
 const SCREEN_PATHS = { air: '/', pollen: '/pollen' } as const;
@@ -27,14 +27,9 @@ function openAlertScreen(notification: AlertNotification): void {
 function usePermissionTracking(): void {
   const { pushGateway } = useServices();
   useEffect(() => {
-    function readPermission(): void {
-      void pushGateway
-        .permissionStatus()
-        .then((permission) => useDeliveryStore.setState({ permission }));
-    }
-    readPermission();
+    void refreshPermissions(pushGateway);
     return focusManager.subscribe((isFocused) => {
-      if (isFocused) readPermission();
+      if (isFocused) void refreshPermissions(pushGateway);
     });
   }, [pushGateway]);
 }

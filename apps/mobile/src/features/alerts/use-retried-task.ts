@@ -12,12 +12,15 @@ export interface Task {
   run: () => Promise<void>;
 }
 
+/** A task stays `failed` during its timed retries. */
+export type TaskStatus = 'pending' | 'failed' | 'completed';
+
 /**
- * Runs `task` until it succeeds, with backoff and on reconnecting, and returns whether its last
- * attempt failed. Attempts never overlap and a replaced task is dropped, so the last one wins.
+ * Runs `task` until it succeeds, with backoff and on reconnecting. Attempts never overlap and a
+ * replaced task is dropped, so the last one wins. A null `task` counts as completed.
  */
-export function useRetriedTask(task: Task | null): boolean {
-  const [hasFailed, setHasFailed] = useState(false);
+export function useRetriedTask(task: Task | null): TaskStatus {
+  const [progress, setProgress] = useState<{ taskKey: string | null; status: TaskStatus }>();
   const lastAttempt = useRef(Promise.resolve());
   const completedKey = useRef<string | null | undefined>(null);
   const isOnline = useIsOnline();
@@ -32,13 +35,14 @@ export function useRetriedTask(task: Task | null): boolean {
       if (isReplaced || completedKey.current === taskKey) return;
       // A failed attempt can still have taken effect, which undoes the completed task.
       completedKey.current = undefined;
+      if (retryDelayMs === FIRST_RETRY_DELAY_MS) setProgress({ taskKey, status: 'pending' });
       try {
         await runTask();
         completedKey.current = taskKey;
-        setHasFailed(false);
+        setProgress({ taskKey, status: 'completed' });
       } catch {
         if (isReplaced) return;
-        setHasFailed(true);
+        setProgress({ taskKey, status: 'failed' });
         retryTimer = setTimeout(
           () => queueAttempt(Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS)),
           retryDelayMs,
@@ -57,5 +61,6 @@ export function useRetriedTask(task: Task | null): boolean {
     };
   }, [taskKey, isOnline]);
 
-  return task !== null && hasFailed;
+  if (task === null) return 'completed';
+  return progress?.taskKey === taskKey ? progress.status : 'pending';
 }

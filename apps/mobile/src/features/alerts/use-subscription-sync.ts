@@ -6,7 +6,7 @@ import { deleteSubscription, saveSubscription, type City } from '@/api/generated
 import { useMyCity } from '@/features/cities/city-queries';
 import { updatePreferences, usePreferences, type Preferences } from '@/store/preferences';
 
-import { useDeliveryStore } from './delivery-store';
+import { isAnyKindPermitted, useDeliveryStore } from './delivery-store';
 import { buildSubscription, hasAlertsOn } from './subscription';
 import { useRetriedTask, type Task } from './use-retried-task';
 
@@ -51,10 +51,10 @@ export function useSubscriptionSync(): void {
   const { i18n } = useTranslation();
   const preferences = usePreferences();
   const city = useMyCity();
-  const isPermitted = useDeliveryStore(({ permission }) => permission === 'granted');
+  const isPermitted = useDeliveryStore(isAnyKindPermitted);
   // Without the permission, `register` would show a prompt that the user did not ask for.
   const needsToken = hasAlertsOn(preferences) && isPermitted;
-  const { installId, pushToken } = preferences;
+  const { installId } = preferences;
 
   useEffect(
     () => (needsToken ? pushGateway.onTokenChange(storeToken) : undefined),
@@ -65,9 +65,12 @@ export function useSubscriptionSync(): void {
     key: installId,
     run: () => pushGateway.register(installId).then(storeToken),
   };
-  const hasTokenFailed = useRetriedTask(needsToken ? tokenTask : null);
-  const hasServerFailed = useRetriedTask(createServerTask(preferences, city, i18n.language));
-  const isSyncFailing = hasServerFailed || (hasTokenFailed && pushToken === null);
+  const tokenStatus = useRetriedTask(needsToken ? tokenTask : null);
+  const serverTask = createServerTask(preferences, city, i18n.language);
+  const serverStatus = useRetriedTask(serverTask);
 
-  useEffect(() => useDeliveryStore.setState({ isSyncFailing }), [isSyncFailing]);
+  const lacksTokenOrCity = hasAlertsOn(preferences) && serverTask === null;
+  const inputStatus = city && tokenStatus !== 'failed' ? 'pending' : 'failed';
+  const syncStatus = lacksTokenOrCity ? inputStatus : serverStatus;
+  useEffect(() => useDeliveryStore.setState({ syncStatus }), [syncStatus]);
 }

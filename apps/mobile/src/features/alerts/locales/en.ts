@@ -12,15 +12,27 @@ export const en = {
       title: 'Alerts are on',
       message: 'You’ll get at most one alert of each kind a day, and never an ad.',
     },
+    saving: {
+      title: 'Saving your choices…',
+      message: 'Keep Lahor open for a moment, until our server confirms them.',
+    },
     blocked: {
       title: 'Alerts can’t reach you',
       message:
         'Notifications for Lahor are turned off on this phone. Allow them in the settings and your alerts will resume.',
     },
+    airBlocked: {
+      title: 'Air alerts can’t reach you',
+      message: 'In your phone’s settings for Lahor, open Notifications and allow “Air alerts”.',
+    },
+    pollenBlocked: {
+      title: 'Pollen alerts can’t reach you',
+      message: 'In your phone’s settings for Lahor, open Notifications and allow “Pollen alerts”.',
+    },
     unsynced: {
       title: 'Waiting to connect',
       message:
-        'Your choices are saved on this phone, but we couldn’t confirm them with Lahor. We’ll keep trying. Until then, your earlier choices apply.',
+        'Your choices are saved on this phone, but we can’t confirm them with our server. We’ll keep trying. Until then, the last confirmed ones apply.',
     },
     noSource: {
       title: 'Nothing to watch yet',
@@ -77,6 +89,7 @@ export const en = {
     allergens: 'Your allergens',
     noneFollowed: 'None chosen yet',
     noAllergens: 'You don’t follow any allergen yet, so no pollen alert will be sent.',
+    noLevels: 'No pollen alert can be sent until the station reports again.',
     chooseAllergens: 'Choose allergens',
   },
   quietHours: {

@@ -12,15 +12,29 @@ export const hr = {
       title: 'Upozorenja su uključena',
       message: 'Dnevno stiže najviše jedno upozorenje svake vrste, uvijek bez oglasa.',
     },
+    saving: {
+      title: 'Spremamo vaše postavke…',
+      message: 'Ne zatvarajte Lahor dok naš poslužitelj ne potvrdi vaš odabir.',
+    },
     blocked: {
       title: 'Upozorenja vam ne stižu',
       message:
         'Obavijesti za Lahor isključene su na ovom telefonu. Dopustite ih u postavkama i upozorenja će ponovno stizati.',
     },
+    airBlocked: {
+      title: 'Upozorenja za zrak ne stižu',
+      message:
+        'U postavkama telefona za Lahor otvorite Obavijesti i dopustite „Upozorenja za zrak”.',
+    },
+    pollenBlocked: {
+      title: 'Upozorenja za pelud ne stižu',
+      message:
+        'U postavkama telefona za Lahor otvorite Obavijesti i dopustite „Upozorenja za pelud”.',
+    },
     unsynced: {
       title: 'Čekamo vezu',
       message:
-        'Vaš je odabir spremljen na telefonu, ali ga Lahor još nije potvrdio. Nastavit ćemo pokušavati. Dotad vrijedi prijašnji odabir.',
+        'Vaš je odabir spremljen na telefonu, ali ga trenutačno ne možemo potvrditi. Nastavit ćemo pokušavati. Dotad vrijedi posljednji potvrđeni odabir.',
     },
     noSource: {
       title: 'Još nemamo što pratiti',
@@ -38,7 +52,7 @@ export const hr = {
   },
   offline: {
     title: 'Niste povezani s internetom',
-    message: 'Promjene će vrijediti čim Lahor bude otvoren uz internetsku vezu.',
+    message: 'Promjene će vrijediti čim se povežete i otvorite Lahor.',
   },
   threshold: 'Prag',
   air: {
@@ -67,18 +81,19 @@ export const hr = {
   pollen: {
     title: 'Pelud',
     toggle: 'Upozorenja za pelud',
-    schedule: 'Postaja {{city}} · svaki dan od 07:00',
+    schedule: 'Postaja {{city}} · dnevno od 07:00',
     threshold: 'Prag za pelud',
     thresholdExplanation:
-      'Upozorenje stiže na dane kad je za neki od vaših alergena izmjerena ili prognozirana ova ili viša razina.',
+      'Upozorenje stiže u dane kad je za neki od vaših alergena izmjerena ili prognozirana ova ili viša razina.',
     options: {
-      low: 'Svaki dan kad je pelud koju pratite u zraku',
-      moderate: 'Kad je osjeti većina osoba s alergijom',
+      low: 'Svaki dan kad u zraku ima peludi koju pratite',
+      moderate: 'Kad većina osoba s alergijom ima tegobe',
       high: 'Samo najjači dani sezone',
     },
     allergens: 'Vaši alergeni',
     noneFollowed: 'Još nisu odabrani',
     noAllergens: 'Još ne pratite nijedan alergen pa upozorenja za pelud neće stizati.',
+    noLevels: 'Upozorenja za pelud neće stizati dok postaja ne objavi nove podatke.',
     chooseAllergens: 'Odaberi alergene',
   },
   quietHours: {
