@@ -1,4 +1,5 @@
 import type { PollenLevel } from '@/api/generated';
+import { compareNames } from '@/i18n/text-search';
 
 /** Sorts followed allergens first, each part by descending level. The id breaks ties. */
 export function sortPollenLevels<Level extends Pick<PollenLevel, 'allergenId' | 'level'>>(
@@ -11,7 +12,7 @@ export function sortPollenLevels<Level extends Pick<PollenLevel, 'allergenId' | 
     (left, right) =>
       getPriority(right) - getPriority(left) ||
       right.level - left.level ||
-      left.allergenId.localeCompare(right.allergenId),
+      compareNames(left.allergenId, right.allergenId),
   );
 }
 

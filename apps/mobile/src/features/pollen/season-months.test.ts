@@ -1,6 +1,6 @@
 import { formatters } from '@/i18n/formatter';
 
-import { findNextMonth, formatMonthRanges, MONTHS } from './season-months';
+import { findNextMonth, formatMonthRanges, getSeason, MONTHS } from './season-months';
 
 it.each([
   [[3, 4, 5], 'Mar–May'],
@@ -18,4 +18,15 @@ it.each([
   [12, 3],
 ])('finds the next season month after month %i', (currentMonth, expectedMonth) => {
   expect(findNextMonth([8, 9, 3, 4], currentMonth)).toBe(expectedMonth);
+});
+
+it('merges the seasons of both climates while the climate is unknown', () => {
+  const season = {
+    continental: { seasonMonths: [3, 4, 5], peakMonths: [4] },
+    coastal: { seasonMonths: [2, 3], peakMonths: [3] },
+  };
+  expect(getSeason({ season }, undefined)).toEqual({
+    seasonMonths: [2, 3, 4, 5],
+    peakMonths: [3, 4],
+  });
 });

@@ -1,5 +1,6 @@
 import { monthsInYear } from 'date-fns/constants';
 
+import type { Allergen, AllergenSeason, Climate } from '@/api/generated';
 import type { Formatter } from '@/i18n/formatter';
 
 export const MONTHS = Array.from({ length: monthsInYear }, (_, index) => index + 1);
@@ -8,6 +9,14 @@ export const MONTHS = Array.from({ length: monthsInYear }, (_, index) => index +
 interface MonthRange {
   start: number;
   end: number;
+}
+
+/** Without `climate`, returns the months of both climates, so that no season is understated. */
+export function getSeason({ season }: Allergen, climate: Climate | undefined): AllergenSeason {
+  if (climate) return season[climate];
+  const mergeMonths = (key: keyof AllergenSeason): number[] =>
+    MONTHS.filter((month) => Object.values(season).some((months) => months[key].includes(month)));
+  return { seasonMonths: mergeMonths('seasonMonths'), peakMonths: mergeMonths('peakMonths') };
 }
 
 /** Returns the month (1 to 12) of `date` (YYYY-MM-DD). */

@@ -1,39 +1,52 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { Allergen, PollenRegion } from '@/api/generated';
+import type { Allergen, City, PollenRegion } from '@/api/generated';
 import { hasLoadFailed } from '@/api/query-state';
 import { useRefresh, type Refresh } from '@/api/use-refresh';
 import { citiesQuery, useMyCity } from '@/features/cities/city-queries';
 
 import { allergensQuery, pollenRegionsQuery } from './pollen-queries';
 
-export interface PollenCatalog {
+export interface LocalPollenCatalog {
   allergens: Allergen[];
-  regions: PollenRegion[];
   /** Undefined when the stored city is not in the city list. */
+  myCity: City | undefined;
+  /** Undefined without `myCity`, and until the regions have loaded. */
   myRegion: PollenRegion | undefined;
 }
 
-interface PollenCatalogState {
-  catalog: PollenCatalog | undefined;
+export interface PollenCatalog extends LocalPollenCatalog {
+  regions: PollenRegion[];
+}
+
+interface CatalogState<Catalog> {
+  catalog: Catalog | undefined;
   hasFailed: boolean;
   /** Refreshes the catalogue and the pollen levels on screen. */
   refresh: Refresh;
 }
 
-/** Loads the reference data that every pollen screen needs. */
-export function usePollenCatalog(): PollenCatalogState {
+/** Waits only for the lists that every launch caches, which exclude the regions and their polygons. */
+export function useLocalPollenCatalog(): CatalogState<LocalPollenCatalog> {
   const cities = useQuery(citiesQuery);
   const allergens = useQuery(allergensQuery);
-  const regions = useQuery(pollenRegionsQuery);
   const myCity = useMyCity();
+  const myRegion = useQuery(pollenRegionsQuery).data?.find(({ id }) => id === myCity?.regionId);
   const refresh = useRefresh(['pollen', 'status', 'cities', 'allergens', 'regions']);
-
-  const myRegion = regions.data?.find((region) => region.id === myCity?.regionId);
-  const isLoaded = cities.data && allergens.data && regions.data;
   return {
-    catalog: isLoaded ? { allergens: allergens.data, regions: regions.data, myRegion } : undefined,
-    hasFailed: hasLoadFailed(cities, allergens, regions),
+    catalog: cities.data && allergens.data && { allergens: allergens.data, myCity, myRegion },
+    hasFailed: hasLoadFailed(cities, allergens),
+    refresh,
+  };
+}
+
+/** Also waits for the regions, for a screen that covers the whole country. */
+export function usePollenCatalog(): CatalogState<PollenCatalog> {
+  const { catalog, hasFailed, refresh } = useLocalPollenCatalog();
+  const regions = useQuery(pollenRegionsQuery);
+  return {
+    catalog: catalog && regions.data && { ...catalog, regions: regions.data },
+    hasFailed: hasFailed || hasLoadFailed(regions),
     refresh,
   };
 }

@@ -15,7 +15,7 @@ import { useNow } from '@/time/use-now';
 import { getZagrebDate } from '@/time/zagreb-time';
 
 import { getMonthOfDate } from '../season-months';
-import type { PollenCatalog } from '../use-pollen-catalog';
+import type { LocalPollenCatalog } from '../use-pollen-catalog';
 import { buildCalendarSections } from './calendar-sections';
 import { MonthAxis } from './MonthAxis';
 import { SEASON_PHASES, SeasonBar } from './SeasonBar';
@@ -24,10 +24,11 @@ import { SeasonRow } from './SeasonRow';
 const CLIMATES: readonly Climate[] = ['continental', 'coastal'];
 const MONTH_AXIS_INDEX = 1;
 
-export function PollenCalendar({ catalog }: { catalog: PollenCatalog }): ReactElement {
+export function PollenCalendar({ catalog }: { catalog: LocalPollenCatalog }): ReactElement {
   const { t } = useTranslation('pollen');
   const scrollProps = useScrollProps();
-  const [climate, setClimate] = useState(catalog.myRegion?.climate ?? 'continental');
+  const [selectedClimate, setSelectedClimate] = useState<Climate>();
+  const climate = selectedClimate ?? catalog.myRegion?.climate ?? 'continental';
   const followedAllergenIds = usePreferences((preferences) => preferences.followedAllergenIds);
   const month = getMonthOfDate(getZagrebDate(useNow()));
   const sections = buildCalendarSections(catalog.allergens, followedAllergenIds, climate, month);
@@ -39,7 +40,7 @@ export function PollenCalendar({ catalog }: { catalog: PollenCatalog }): ReactEl
           label={t('calendar.climateLabel')}
           options={CLIMATES.map((value) => ({ value, label: t(`calendar.climate.${value}`) }))}
           value={climate}
-          onChange={setClimate}
+          onChange={setSelectedClimate}
         />
         <CalendarLegend />
       </View>

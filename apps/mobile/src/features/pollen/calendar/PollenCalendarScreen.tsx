@@ -5,12 +5,12 @@ import { ErrorView } from '@/components/ErrorView';
 import { ScreenLayout } from '@/components/ScreenLayout';
 
 import { FilteredListSkeleton } from '../FilteredListSkeleton';
-import { usePollenCatalog } from '../use-pollen-catalog';
+import { useLocalPollenCatalog } from '../use-pollen-catalog';
 import { PollenCalendar } from './PollenCalendar';
 
 export function PollenCalendarScreen(): ReactElement {
   const { t } = useTranslation('pollen');
-  const { catalog, hasFailed, refresh } = usePollenCatalog();
+  const { catalog, hasFailed, refresh } = useLocalPollenCatalog();
   const fallback = hasFailed ? <ErrorView refresh={refresh} /> : <FilteredListSkeleton />;
   return (
     <ScreenLayout

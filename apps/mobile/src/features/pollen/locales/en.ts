@@ -1,5 +1,6 @@
 export const en = {
   subtitle: '{{region}} · {{station}} station',
+  station: '{{station}} station',
   scope: {
     followed: 'Your allergens today',
     strongest: 'Strongest today',
@@ -38,6 +39,7 @@ export const en = {
   shortcut: { allergens: 'Allergens', map: 'Map', week: 'This week' },
   invitation: { title: 'Choose your allergens', message: 'See them first, with advice for you.' },
   following: 'Following',
+  followedPlants: 'Following',
   otherPlants: 'Other plants',
   allPlants: 'Plants',
   source: { measured: 'measured', forecast: 'forecast', missing: 'no data' },

@@ -1,5 +1,6 @@
 export const hr = {
   subtitle: '{{region}} · postaja {{station}}',
+  station: 'Postaja {{station}}',
   scope: {
     followed: 'Vaši alergeni danas',
     strongest: 'Najjače danas',
@@ -38,6 +39,7 @@ export const hr = {
   shortcut: { allergens: 'Alergeni', map: 'Karta', week: 'Tjedan' },
   invitation: { title: 'Odaberite alergene', message: 'Bit će na vrhu, uz savjet.' },
   following: 'Pratite',
+  followedPlants: 'Vaši alergeni',
   otherPlants: 'Ostale biljke',
   allPlants: 'Biljke',
   source: { measured: 'mjerenje', forecast: 'prognoza', missing: 'nepoznato' },
@@ -57,7 +59,7 @@ export const hr = {
     search: 'Pretraži biljke',
     group: { tree: 'Drveće', grass: 'Trave', weed: 'Korovi' },
     noMatch: {
-      title: 'Nema biljke s tim imenom',
+      title: 'Nema biljke tog naziva',
       message:
         'Pokušajte s latinskim nazivom. Na popisu su samo biljke koje prate hrvatske postaje.',
     },
@@ -71,9 +73,9 @@ export const hr = {
     monthLabels: '1 2 3 4 5 6 7 8 9 10 11 12',
     currentMonth: 'Tekući mjesec: {{month}}',
     section: {
-      followed: 'Pratite',
+      followed: 'Vaši alergeni',
       current: 'Sada u sezoni',
-      upcoming: 'Slijedi',
+      upcoming: 'Slijede',
       rare: 'Ovdje se rijetko bilježe',
     },
     seasonWithPeak: '{{months}} · vrhunac {{peakMonths}}',
@@ -97,6 +99,6 @@ export const hr = {
       message: 'Od ponedjeljka nema dostupnih mjerenja. Peludi ipak može biti u zraku.',
     },
     footnote:
-      'Brojevi pokazuju koliko je često biljka dosegnula svoju najvišu razinu, što odlučuje pri izjednačenju. Obrubljeni stupci označuju prognozu.',
+      'Brojevi pokazuju koliko je često biljka dosegnula svoju najvišu razinu, što određuje poredak pri istoj razini. Obrubljeni stupci označuju prognozu.',
   },
 };

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Allergen, PollenRegion } from '@/api/generated';
+import type { Allergen, Climate } from '@/api/generated';
 import { hasLoadFailed } from '@/api/query-state';
 import type { Refresh } from '@/api/use-refresh';
 import { AppText } from '@/components/AppText';
@@ -27,22 +27,27 @@ import { PollenSkeleton } from './PollenSkeleton';
 import { PollenTableSection } from './PollenTableSection';
 
 interface PollenReportProps {
-  region: PollenRegion;
+  regionId: string;
+  climate: Climate | undefined;
   allergens: readonly Allergen[];
   refresh: Refresh;
 }
 
-export function PollenReport({ region, allergens, refresh }: PollenReportProps): ReactElement {
+export function PollenReport({
+  regionId,
+  climate,
+  allergens,
+  refresh,
+}: PollenReportProps): ReactElement {
   const { t } = useTranslation('pollen');
   const { formatDate } = useFormatter();
   const now = useNow();
   const followedAllergenIds = usePreferences((preferences) => preferences.followedAllergenIds);
-  const query = useQuery(createRegionPollenQuery(region.id));
+  const query = useQuery(createRegionPollenQuery(regionId));
 
   const levels = query.data;
   if (!levels) return hasLoadFailed(query) ? <ErrorView refresh={refresh} /> : <PollenSkeleton />;
 
-  const { climate } = region;
   const today = getZagrebDate(now);
   const isStale = isPollenStale(levels, now);
   const measuredDate = findNewestMeasuredDate(levels);
@@ -72,7 +77,7 @@ export function PollenReport({ region, allergens, refresh }: PollenReportProps):
           />
         </ListCard>
       )}
-      <PollenTableSection title={t('following')} rows={table.followedRows} {...tableProps} />
+      <PollenTableSection title={t('followedPlants')} rows={table.followedRows} {...tableProps} />
       <PollenTableSection
         title={t(isFollowing ? 'otherPlants' : 'allPlants')}
         rows={table.otherRows}

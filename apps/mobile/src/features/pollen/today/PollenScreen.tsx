@@ -7,19 +7,32 @@ import { ErrorView } from '@/components/ErrorView';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { ScreenLayout } from '@/components/ScreenLayout';
 
-import { usePollenCatalog } from '../use-pollen-catalog';
+import { useLocalPollenCatalog } from '../use-pollen-catalog';
 import { PollenReport } from './PollenReport';
 import { PollenSkeleton } from './PollenSkeleton';
 
 export function PollenScreen(): ReactElement {
   const { t } = useTranslation(['pollen', 'common']);
-  const { catalog, hasFailed, refresh } = usePollenCatalog();
+  const { catalog, hasFailed, refresh } = useLocalPollenCatalog();
+  const city = catalog?.myCity;
   const region = catalog?.myRegion;
+
+  function formatSubtitle(station: string): string {
+    return region ? t('subtitle', { region: region.name, station }) : t('station', { station });
+  }
 
   function renderContent(): ReactElement {
     if (!catalog) return hasFailed ? <ErrorView refresh={refresh} /> : <PollenSkeleton />;
-    if (region)
-      return <PollenReport region={region} allergens={catalog.allergens} refresh={refresh} />;
+    if (city) {
+      return (
+        <PollenReport
+          regionId={city.regionId}
+          climate={region?.climate}
+          allergens={catalog.allergens}
+          refresh={refresh}
+        />
+      );
+    }
     return (
       <EmptyView
         icon="location-outline"
@@ -33,7 +46,7 @@ export function PollenScreen(): ReactElement {
     <ScreenLayout
       navigation="tab"
       title={t('common:tab.pollen')}
-      subtitle={region && t('subtitle', { region: region.name, station: region.stationName })}
+      subtitle={city && formatSubtitle(city.pollenStationName)}
       refresh={refresh}
       trailing={
         <RoundIconButton

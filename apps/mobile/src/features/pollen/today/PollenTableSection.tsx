@@ -10,13 +10,13 @@ import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
 
 import { getPollenLevelName } from '../pollen-level';
-import { formatMonthRanges } from '../season-months';
+import { formatMonthRanges, getSeason } from '../season-months';
 import type { PollenColumn, PollenRow } from './pollen-table';
 import { MAX_COLUMN_FONT_SCALE, PollenLevelCell } from './PollenLevelCell';
 
 interface TableProps {
   columns: readonly PollenColumn[];
-  climate: Climate;
+  climate: Climate | undefined;
   today: string;
   isStale: boolean;
 }
@@ -89,7 +89,7 @@ function TableRow({
   const layout = useIsCompact() ? compactLayout : regularLayout;
 
   const isReported = levels.some(Boolean);
-  const months = formatMonthRanges(allergen.season[climate].seasonMonths, formatMonth);
+  const months = formatMonthRanges(getSeason(allergen, climate).seasonMonths, formatMonth);
   const seasonText = months ? t('usualSeason', { months }) : t('rareInRegion');
 
   function describeColumn({ date }: PollenColumn, index: number): string {

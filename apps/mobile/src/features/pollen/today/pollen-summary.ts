@@ -4,14 +4,14 @@ import { getZagrebDate } from '@/time/zagreb-time';
 
 import { isPollenStale } from '../pollen-freshness';
 import { listLevelsForDate } from '../pollen-order';
-import { findNextMonth, getMonthOfDate } from '../season-months';
+import { findNextMonth, getMonthOfDate, getSeason } from '../season-months';
 
 /** From this level on, a warning is shown even if the data is stale or incomplete. */
 const MIN_WARNING_LEVEL = 2;
 /** Pollen reported this recently, or forecast, is in season whatever the calendar says. */
 const RECENT_DAY_COUNT = 7;
 
-export interface LevelSummary {
+interface LevelSummary {
   kind: 'level';
   level: number;
   measured: boolean;
@@ -30,7 +30,7 @@ interface SummaryInput {
   levels: readonly PollenLevel[];
   allergens: readonly Allergen[];
   followedAllergenIds: readonly string[];
-  climate: Climate;
+  climate: Climate | undefined;
   now: number;
 }
 
@@ -77,8 +77,8 @@ export function summarizePollen(input: SummaryInput): PollenSummary {
   const recentStartDate = shiftDate(today, -RECENT_DAY_COUNT);
   const recentLevels = levels.filter(({ date, level }) => date >= recentStartDate && level > 0);
   // Some plant is in season in every month, so the general season is defined by the peaks.
-  const getMonths = ({ season }: Allergen): number[] =>
-    isFollowing ? season[climate].seasonMonths : season[climate].peakMonths;
+  const getMonths = (allergen: Allergen): number[] =>
+    getSeason(allergen, climate)[isFollowing ? 'seasonMonths' : 'peakMonths'];
   const activeAllergens = scopeAllergens.filter(
     (allergen) => getMonths(allergen).includes(month) || hasLevel(recentLevels, allergen),
   );
