@@ -52,6 +52,13 @@ it('describes the whole widget to a screen reader', async () => {
   );
 });
 
+it('tells a screen reader which allergens are dimmed', async () => {
+  await publishData({ followedAllergenIds: ['grasses'] });
+  expect(readWidget('PollenWidget').accessibilityLabel).toContain(
+    'Grasses: Low. Ragweed: High, not followed.',
+  );
+});
+
 describe.each(['small', 'medium'])('%s pollen widget', (size) => {
   it('acceptance 6: shows the one measured followed allergen, then dimmed others', async () => {
     await publishData({ followedAllergenIds: ['grasses', 'birch'] });

@@ -19,6 +19,9 @@ import { WidgetPreview } from './WidgetPreview';
 
 const MAX_GRID_WIDTH = 364;
 const GRID_SPACING = spacing.md;
+/** Narrower previews are illegible, so they are stacked at STACKED_SMALL_WIDTH instead. */
+const MIN_SMALL_WIDTH = 140;
+const STACKED_SMALL_WIDTH = 160;
 
 const WALLPAPER_COLORS = {
   light: { sky: '#B7D0C3', farHill: '#86AC9B', nearHill: '#5C8B79' },
@@ -27,7 +30,9 @@ const WALLPAPER_COLORS = {
 
 function getPreviewFrame(size: WidgetSize, windowWidth: number): WidgetFrame {
   const gridWidth = Math.min(MAX_GRID_WIDTH, windowWidth - 2 * (spacing.gutter + GRID_SPACING));
-  const width = size === 'small' ? (gridWidth - GRID_SPACING) / 2 : gridWidth;
+  const halfWidth = Math.floor((gridWidth - GRID_SPACING) / 2);
+  const smallWidth = halfWidth >= MIN_SMALL_WIDTH ? halfWidth : STACKED_SMALL_WIDTH;
+  const width = size === 'small' ? smallWidth : gridWidth;
   const reference = REFERENCE_FRAMES[size];
   return { width, height: (width * reference.height) / reference.width };
 }
@@ -38,7 +43,6 @@ export function HomeScreenPreview({ size }: { size: WidgetSize }): ReactElement 
   const frame = getPreviewFrame(size, useWindowDimensions().width);
   const data = useWidgetData();
   const now = useNow();
-  const gridStyle = [styles.grid, size === 'small' && styles.horizontal];
 
   return (
     <View style={[styles.wallpaper, { backgroundColor: colors.sky }]}>
@@ -49,13 +53,13 @@ export function HomeScreenPreview({ size }: { size: WidgetSize }): ReactElement 
         </Svg>
       </View>
       {data ? (
-        <View style={gridStyle}>
+        <View style={styles.grid}>
           <WidgetPreview layout={buildAirWidgetLayout(data, now)} frame={frame} />
           <WidgetPreview layout={buildPollenWidgetLayout(data, now)} frame={frame} />
         </View>
       ) : (
         <LoadingView>
-          <View style={gridStyle}>
+          <View style={styles.grid}>
             <SkeletonBox {...frame} borderRadius={cornerRadius.hero} />
             <SkeletonBox {...frame} borderRadius={cornerRadius.hero} />
           </View>
@@ -67,11 +71,9 @@ export function HomeScreenPreview({ size }: { size: WidgetSize }): ReactElement 
 
 const styles = StyleSheet.create({
   wallpaper: {
-    alignItems: 'center',
     paddingVertical: spacing.xl,
     borderRadius: cornerRadius.hero,
     overflow: 'hidden',
   },
-  grid: { gap: GRID_SPACING },
-  horizontal: { flexDirection: 'row' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: GRID_SPACING },
 });

@@ -5,6 +5,7 @@ import type {
   WidgetSize,
 } from '@/adapters/widgets/widget-layout';
 import { getPollenLevelName, MAX_POLLEN_LEVEL } from '@/features/pollen/pollen-level';
+import { i18n } from '@/i18n/i18n';
 import type { Palette } from '@/theme/palette';
 
 import {
@@ -114,7 +115,12 @@ function buildRoot(content: PollenWidgetContent, size: WidgetSize, palette: Pale
 export function buildPollenWidgetLayout(data: WidgetData, now: number): WidgetLayout {
   const content = getPollenWidgetContent(data, now);
   const { title, note, rows, warnings, footer } = content;
-  const rowPhrases = rows.map(({ name, levelLabel }) => `${name}: ${levelLabel}`);
+  const t = i18n.getFixedT(data.language, 'widgets');
+  const hasFollowedRow = rows.some(({ isDimmed }) => !isDimmed);
+  const rowPhrases = rows.map(({ name, levelLabel, isDimmed }) => {
+    const phrase = `${name}: ${levelLabel}`;
+    return isDimmed && hasFollowedRow ? `${phrase}, ${t('pollen.notFollowed')}` : phrase;
+  });
   return createLayout(
     '/pollen',
     [title, note, ...rowPhrases, ...warnings, footer],

@@ -23,11 +23,11 @@ export function useWidgetData(): WidgetData | undefined {
   ] as const;
   const [{ data: cities }, { data: readings }, { data: allergens }, { data: pollenLevels }] =
     queries;
-  const isLoading = queries.some(({ data }) => data === undefined) && !hasLoadFailed(...queries);
+  const hasAllLists = cities && readings && allergens && (pollenLevels || !city);
 
   const data = useMemo(
     () => ({ language, city, followedAllergenIds, cities, readings, allergens, pollenLevels }),
     [language, city, followedAllergenIds, cities, readings, allergens, pollenLevels],
   );
-  return isLoading ? undefined : data;
+  return hasAllLists || hasLoadFailed(...queries) ? data : undefined;
 }

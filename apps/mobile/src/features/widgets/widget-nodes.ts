@@ -23,7 +23,7 @@ const TEXT_STYLES = {
 const INACTIVE_SEGMENT_COLOR = '#85938D33';
 
 type StackOptions = Partial<Omit<StackNode, 'type' | 'children'>>;
-export type OptionalNode = WidgetNode | false | undefined;
+type OptionalNode = WidgetNode | false | undefined;
 
 export const SPACER: WidgetNode = { type: 'spacer' };
 

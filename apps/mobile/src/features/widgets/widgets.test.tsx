@@ -29,6 +29,14 @@ describe('widget sync', () => {
     expect(getPublishedText(widgets, 'AirWidget')).toContain('Very poor');
   });
 
+  it('asks for a city when the stored one is unknown', async () => {
+    const { widgets } = await renderApp({
+      url: '/widgets',
+      preferences: { cityId: 'removed-city' },
+    });
+    expect(getPublishedText(widgets, 'AirWidget')).toContain('choose your city');
+  });
+
   it('draws the air widget while the pollen request fails', async () => {
     mockFailure('/pollen/levels');
     const { widgets } = await renderApp({ url: '/widgets' });

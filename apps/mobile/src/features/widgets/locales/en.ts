@@ -18,6 +18,7 @@ export const en = {
     noneMeasured: 'None of your allergens measured today',
     noneFollowed: 'Choose your allergens in Lahor',
     forecast: 'Forecast. Nothing measured yet today',
+    notFollowed: 'not followed',
     noData: 'No pollen data today',
   },
   help: {

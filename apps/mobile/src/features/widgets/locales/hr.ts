@@ -12,12 +12,13 @@ export const hr = {
     title: {
       followed: 'Vaši alergeni',
       mixed: 'Pelud danas',
-      strongest: 'Najjači danas',
+      strongest: 'Najjače danas',
       empty: 'Pelud',
     },
     noneMeasured: 'Nijedan vaš alergen danas nije izmjeren',
     noneFollowed: 'Odaberite svoje alergene u Lahoru',
     forecast: 'Prognoza. Danas još nema mjerenja',
+    notFollowed: 'ne pratite',
     noData: 'Danas nema podataka o peludi',
   },
   help: {
@@ -47,7 +48,7 @@ export const hr = {
     },
     factsTitle: 'Dobro je znati',
     updates: {
-      title: 'Osvježavanje određuje telefon',
+      title: 'Osvježavanje ovisi o telefonu',
       text: 'Najviše jednom u 30 minuta, a rjeđe kad štedi bateriju. Kad otvorite Lahor, widgeti se odmah osvježe.',
     },
     dimmed: {
