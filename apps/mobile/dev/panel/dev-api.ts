@@ -4,17 +4,17 @@ import type { AlertNotification } from '@/adapters/push/push-gateway';
 
 import { devApiUrl } from '../api-url';
 
-export type Scenario = Record<'api' | 'airFeed' | 'pollenFeed', string>;
+export type ServerScenario = Record<'api' | 'airFeed' | 'pollenFeed', string>;
 type RecordedNotification = AlertNotification & { id: string };
 
 /** Has no timeout, because a change responds only after the server has ingested it. */
 const client = axios.create({ baseURL: `${devApiUrl}/dev` });
 
-export async function fetchScenario(): Promise<Scenario> {
-  return (await client.get<Scenario>('/scenario')).data;
+export async function fetchScenario(): Promise<ServerScenario> {
+  return (await client.get<ServerScenario>('/scenario')).data;
 }
 
-export async function updateScenario(changes: Partial<Scenario>): Promise<void> {
+export async function updateScenario(changes: Partial<ServerScenario>): Promise<void> {
   await client.patch('/scenario', changes);
 }
 

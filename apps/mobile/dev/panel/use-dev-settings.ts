@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { queryClient } from '@/api/query-client';
 
 import { readDevPermission, type DevPermission } from '../stand-ins/push-gateway';
-import { fetchScenario, type Scenario } from './dev-api';
+import { fetchScenario, type ServerScenario } from './dev-api';
 
 interface DevSettings {
-  scenario?: Scenario;
+  scenario?: ServerScenario;
   permission?: DevPermission;
   errorMessage?: string;
 }

@@ -7,7 +7,7 @@ export type WidgetName = (typeof WIDGET_NAMES)[number];
 
 export const MIN_FETCH_INTERVAL_MINUTES = 30;
 
-export interface WidgetEntry {
+interface WidgetEntry {
   /** Epoch milliseconds from which `layout` applies. */
   startsAt: number;
   layout: WidgetLayout;

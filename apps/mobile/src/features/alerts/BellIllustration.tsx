@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/theme/theme';
-
-const SIZE = 64;
+import { useIsCompact } from '@/theme/use-is-compact';
 
 interface BellIllustrationProps {
   color: string;
@@ -13,9 +12,10 @@ interface BellIllustrationProps {
 
 export function BellIllustration({ color, state }: BellIllustrationProps): ReactElement {
   const palette = usePalette();
+  const size = useIsCompact() ? 48 : 64;
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE} viewBox="0 0 64 64">
+      <Svg width={size} height={size} viewBox="0 0 64 64">
         <Circle cx={32} cy={32} r={32} fill={palette.card} />
         <G fill={color} opacity={state === 'ringing' ? 1 : 0.55}>
           <Circle cx={32} cy={16.5} r={2.5} />

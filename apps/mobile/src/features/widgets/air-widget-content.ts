@@ -13,7 +13,7 @@ import type { WidgetData } from './widget-data';
 /** Twice the stale limit, because a healthy reading can be 3 hours old when the widget redraws. */
 export const MAX_COLORED_AGE_HOURS = 6;
 
-export interface AirWidgetPollutant {
+interface AirWidgetPollutant {
   symbol: string;
   valueText: string;
   band?: Band;

@@ -10,10 +10,10 @@ export const hr = {
     },
     on: {
       title: 'Upozorenja su uključena',
-      message: 'Dnevno stiže najviše jedno upozorenje svake vrste, uvijek bez oglasa.',
+      message: 'Najviše jedno upozorenje svake vrste dnevno, uvijek bez oglasa.',
     },
     saving: {
-      title: 'Spremamo vaše postavke…',
+      title: 'Spremamo postavke…',
       message: 'Ne zatvarajte Lahor dok naš poslužitelj ne potvrdi vaš odabir.',
     },
     blocked: {
@@ -81,7 +81,7 @@ export const hr = {
   pollen: {
     title: 'Pelud',
     toggle: 'Upozorenja za pelud',
-    schedule: 'Postaja {{city}} · dnevno od 07:00',
+    schedule: 'Postaja {{city}} · dnevno od\u00a007:00',
     threshold: 'Prag za pelud',
     thresholdExplanation:
       'Upozorenje stiže u dane kad je za neki od vaših alergena izmjerena ili prognozirana ova ili viša razina.',
