@@ -99,7 +99,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     ['expo-localization', { supportedLocales: ['en', 'hr'] }],
     [

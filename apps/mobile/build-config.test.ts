@@ -34,8 +34,18 @@ it("keys Metro's cache by the API URL", () => {
   );
 });
 
-it('records which platform has a Maps key', () => {
-  const script = "JSON.stringify(require('expo/config').getConfig(process.cwd()).exp.extra)";
-  const { stdout } = runScript(script, { GOOGLE_MAPS_ANDROID_KEY: 'android-key' });
-  expect(JSON.parse(stdout).hasMapsKey).toEqual({ ios: false, android: true });
+describe('the runtime configuration', () => {
+  let extra;
+  beforeAll(() => {
+    const script = "JSON.stringify(require('expo/config').getConfig(process.cwd()).exp.extra)";
+    extra = JSON.parse(runScript(script, { GOOGLE_MAPS_ANDROID_KEY: 'android-key' }).stdout);
+  });
+
+  it('records which platform has a Maps key', () => {
+    expect(extra.hasMapsKey).toEqual({ ios: false, android: true });
+  });
+
+  it("disables the router's developer route", () => {
+    expect(extra.router.sitemap).toBe(false);
+  });
 });
