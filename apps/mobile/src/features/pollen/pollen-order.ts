@@ -1,5 +1,4 @@
 import type { PollenLevel } from '@/api/generated';
-import { compareNames } from '@/i18n/text-search';
 
 /** Sorts followed allergens first, each part by descending level. The id breaks ties. */
 export function sortPollenLevels<Level extends Pick<PollenLevel, 'allergenId' | 'level'>>(
@@ -12,7 +11,7 @@ export function sortPollenLevels<Level extends Pick<PollenLevel, 'allergenId' | 
     (left, right) =>
       getPriority(right) - getPriority(left) ||
       right.level - left.level ||
-      compareNames(left.allergenId, right.allergenId),
+      (left.allergenId < right.allergenId ? -1 : 1),
   );
 }
 

@@ -2,25 +2,14 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { mockFailure, mockResponse } from '@test/api-server';
 import { createPollenLevel, pollenLevels } from '@test/fixtures';
-import {
-  advanceTime,
-  pullToRefresh,
-  renderApp,
-  restartApp,
-  setOnline,
-  waitForRequests,
-} from '@test/render-app';
+import { pressElement } from '@test/press';
+import { advanceTime, pullToRefresh, renderApp, restartApp, setOnline } from '@test/render-app';
 
 const getHero = () => screen.getByTestId('pollen-hero');
 const getFirstRow = (testId = 'pollen-row') => screen.getAllByTestId(testId)[0];
 
 function renderPollen({ url = '/pollen', followedAllergenIds = [], cityId = 'zagreb', now } = {}) {
   return renderApp({ url, now, preferences: { followedAllergenIds, cityId } });
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await waitForRequests();
 }
 
 describe('Pollen', () => {
@@ -32,9 +21,9 @@ describe('Pollen', () => {
     await renderPollen();
     expect(getFirstRow()).toHaveTextContent(/^Nettles/);
 
-    await pressControl('button', 'Choose your allergens');
-    await pressControl('checkbox', 'Ragweed');
-    await pressControl('button', 'Back');
+    await pressElement('button', 'Choose your allergens');
+    await pressElement('checkbox', 'Ragweed');
+    await pressElement('button', 'Back');
     expect(getFirstRow()).toHaveTextContent(/^Ragweed/);
   });
 
@@ -104,13 +93,13 @@ describe('Pollen', () => {
     const restoreServer = mockFailure('/pollen/levels');
     await renderPollen();
     restoreServer();
-    await pressControl('button', 'Try again');
+    await pressElement('button', 'Try again');
     expect(getHero()).toHaveTextContent(/High/);
   });
 
   it('asks for a city when the stored one is unknown', async () => {
     await renderPollen({ cityId: 'removed-city' });
-    await pressControl('button', 'Pick a city');
+    await pressElement('button', 'Pick a city');
     expect(screen).toHavePathname('/cities');
   });
 });
@@ -118,8 +107,8 @@ describe('Pollen', () => {
 describe('Allergen picker', () => {
   it('saves each change at once', async () => {
     await renderPollen({ url: '/allergens', followedAllergenIds: ['birch'] });
-    await pressControl('checkbox', 'Birch');
-    await pressControl('checkbox', 'Mugwort');
+    await pressElement('checkbox', 'Birch');
+    await pressElement('checkbox', 'Mugwort');
     await restartApp({ url: '/allergens' });
     expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/^Mugwort/);
   });
@@ -166,7 +155,7 @@ describe('Weekly ranking', () => {
   });
 
   it('ranks the selected region only', async () => {
-    await pressControl('radio', 'Slavonia and Baranja');
+    await pressElement('radio', 'Slavonia and Baranja');
     expect(screen.getByTestId('weekly-ranking-row')).toHaveTextContent(/Grasses.*Moderate/);
   });
 
@@ -175,7 +164,7 @@ describe('Weekly ranking', () => {
   });
 
   it('says when a region has reported nothing', async () => {
-    await pressControl('radio', 'Central Dalmatia');
+    await pressElement('radio', 'Central Dalmatia');
     expect(screen.getByText('Nothing reported this week')).toBeOnTheScreen();
   });
 });

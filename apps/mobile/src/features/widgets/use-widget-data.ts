@@ -24,10 +24,11 @@ export function useWidgetData(): WidgetData | undefined {
   const [{ data: cities }, { data: readings }, { data: allergens }, { data: pollenLevels }] =
     queries;
   const hasAllLists = cities && readings && allergens && (pollenLevels || !city);
+  const isLoading = !hasAllLists && !hasLoadFailed(...queries);
 
   const data = useMemo(
     () => ({ language, city, followedAllergenIds, cities, readings, allergens, pollenLevels }),
     [language, city, followedAllergenIds, cities, readings, allergens, pollenLevels],
   );
-  return hasAllLists || hasLoadFailed(...queries) ? data : undefined;
+  return isLoading ? undefined : data;
 }

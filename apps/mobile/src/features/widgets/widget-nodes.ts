@@ -7,6 +7,7 @@ import type {
   WidgetNode,
   WidgetSize,
 } from '@/adapters/widgets/widget-layout';
+import { joinPhrases } from '@/i18n/phrases';
 import { darkPalette, lightPalette, type Palette } from '@/theme/palette';
 
 const TEXT_STYLES = {
@@ -109,7 +110,7 @@ export function createLayout(
   });
   return {
     url: `lahor://${routePath}`,
-    accessibilityLabel: phrases.filter(Boolean).join('. '),
+    accessibilityLabel: joinPhrases(phrases, '. '),
     small: buildThemes('small'),
     medium: buildThemes('medium'),
   };

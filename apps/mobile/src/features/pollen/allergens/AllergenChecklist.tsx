@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText';
 import { EmptyView } from '@/components/EmptyView';
 import { ErrorView } from '@/components/ErrorView';
 import { Icon } from '@/components/Icon';
+import { KeyboardSpacer } from '@/components/KeyboardSpacer';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { LoadingView, SkeletonRows } from '@/components/LoadingView';
@@ -38,6 +39,7 @@ export function AllergenChecklist({ hasBottomBar }: { hasBottomBar?: boolean }):
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
       >
         <AllergenGroups searchText={searchText} />
+        <KeyboardSpacer />
       </ScrollView>
     </>
   );

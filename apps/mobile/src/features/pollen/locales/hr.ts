@@ -3,7 +3,7 @@ export const hr = {
   station: 'Postaja {{station}}',
   scope: {
     followed: 'Vaši alergeni danas',
-    strongest: 'Najjače danas',
+    strongest: 'Najviša razina danas',
     all: 'Pelud danas',
     forecast: '{{scope}} · prognoza',
   },
@@ -42,7 +42,7 @@ export const hr = {
   followedPlants: 'Vaši alergeni',
   otherPlants: 'Ostale biljke',
   allPlants: 'Biljke',
-  source: { measured: 'mjerenje', forecast: 'prognoza', missing: 'nepoznato' },
+  source: { measured: 'mjerenje', forecast: 'prognoza', missing: 'bez podataka' },
   notReported: 'Nije objavljeno',
   usualSeason: 'Sezona: {{months}}',
   rareInRegion: 'Ovdje se rijetko bilježi',

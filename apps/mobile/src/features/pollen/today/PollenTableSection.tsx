@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Climate } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { ListCard } from '@/components/ListCard';
+import { SectionTitle } from '@/components/Section';
 import { useFormatter } from '@/i18n/formatter';
 import { spacing } from '@/theme/tokens';
 import { useIsCompact } from '@/theme/use-is-compact';
@@ -40,9 +41,7 @@ export function PollenTableSection({
     <View style={styles.section}>
       <View style={[layout.row, styles.header]}>
         <View style={layout.name}>
-          <AppText variant="overline" secondary role="heading" style={styles.title}>
-            {title}
-          </AppText>
+          <SectionTitle title={title} style={styles.title} />
         </View>
         {hasLevels && (
           <View aria-hidden style={[styles.columns, layout.columns]}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { LevelTag } from '@/components/LevelTag';
+import { joinPhrases } from '@/i18n/phrases';
 import { usePreferences } from '@/store/preferences';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -29,11 +30,11 @@ export function WeeklyRankingRow({
     followedAllergenIds.includes(entry.allergen.id),
   );
   const levelName = getPollenLevelName(entry.level);
-  const details = [
+  const details = joinPhrases([
     t('week.dayCount', { count: entry.dayCount }),
     showsRegionCount && t('week.regionCount', { count: entry.regionCount }),
     !entry.measured && t('source.forecast'),
-  ].filter(Boolean);
+  ]);
 
   return (
     <View accessible testID="weekly-ranking-row" style={styles.row}>
@@ -53,7 +54,7 @@ export function WeeklyRankingRow({
               color={palette.primary}
             >{`${t('following')} · `}</AppText>
           )}
-          {details.join(' · ')}
+          {details}
         </AppText>
         <WeekChart days={entry.days} />
       </View>
