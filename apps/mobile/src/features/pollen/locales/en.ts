@@ -15,6 +15,7 @@ export const en = {
     noneForecast: 'None is expected, but today hasn’t been measured yet.',
   },
   summary: {
+    none: { title: 'No pollen' },
     stale: {
       title: 'No recent measurement',
       message: 'Today’s levels may be higher than the last known ones.',

@@ -15,12 +15,13 @@ export const hr = {
     noneForecast: 'Pelud se ne očekuje, ali današnjeg mjerenja još nema.',
   },
   summary: {
+    none: { title: 'Nema peludi' },
     stale: {
       title: 'Nema novijeg mjerenja',
       message: 'Današnje razine mogu biti više od posljednjih poznatih.',
     },
     noData: {
-      title: 'Danas nema podataka o peludi',
+      title: 'Nema podataka o peludi',
       message: 'Današnje razine još nisu dostupne. Peludi ipak može biti u zraku.',
     },
     notReported: {

@@ -32,7 +32,9 @@ function useSummaryText(summary: PollenSummary): SummaryText {
   switch (summary.kind) {
     case 'level': {
       const levelName = getPollenLevelName(summary.level);
-      const title = t(`common:pollenLevel.${levelName}`);
+      const title = t(
+        levelName === 'none' ? 'summary.none.title' : `common:pollenLevel.${levelName}`,
+      );
       const allergenNames = joinNames(summary.allergens);
       const adviceKey = levelName === 'none' && !summary.measured ? 'noneForecast' : levelName;
       return { title, allergenNames, message: t(`advice.${adviceKey}`) };
