@@ -26,7 +26,8 @@ export const airOperations = [
   describeReadOperation({
     operationId: 'getAirForecast',
     path: '/air/forecast',
-    summary: "A city's modelled index from today on; a day that lacks a pollutant is left out",
+    summary:
+      "A city's modelled index from today on; a day that lacks a pollutant is left out unless it is poor or worse",
     query: cityQuerySchema,
     response: airForecastDaySchema.array(),
   }),
