@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,10 +10,14 @@ import { PressableView } from '@/components/PressableView';
 import { SegmentedPicker } from '@/components/SegmentedPicker';
 import { useFormatter } from '@/i18n/formatter';
 import { usePalette } from '@/theme/theme';
-import { cornerRadius, spacing } from '@/theme/tokens';
+import { cornerRadius, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { DiaryCalendar } from '../calendar/DiaryCalendar';
 import { createPeriod, getMonth, type Period } from '../diary-dates';
+import { useBadgeSize } from '../SelectionRing';
+
+/** Title, weekdays and six weeks. A constant sheet height keeps the month arrows in one position. */
+const MAX_CALENDAR_ROW_COUNT = 7.5;
 
 interface DateFieldProps {
   label: string;
@@ -24,6 +29,7 @@ interface DateFieldProps {
 function DateField({ label, date, today, onChange }: DateFieldProps): ReactElement {
   const { formatDate } = useFormatter();
   const palette = usePalette();
+  const rowHeight = Math.max(MIN_TOUCH_SIZE, useBadgeSize(daysInWeek) + spacing.sm);
   const [isOpen, setIsOpen] = useState(false);
   const [month, setMonth] = useState(getMonth(date));
 
@@ -52,7 +58,7 @@ function DateField({ label, date, today, onChange }: DateFieldProps): ReactEleme
         <Icon name="calendar-outline" size={18} />
       </PressableView>
       <ModalSheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <View style={styles.calendar}>
+        <View style={{ minHeight: MAX_CALENDAR_ROW_COUNT * rowHeight }}>
           <DiaryCalendar
             month={month}
             today={today}
@@ -116,8 +122,6 @@ export function PeriodPicker({
 }
 
 const styles = StyleSheet.create({
-  // The height of six weeks. The sheet grows upwards, so its month arrows would otherwise move.
-  calendar: { minHeight: 388 },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   field: {
     flexGrow: 1,
