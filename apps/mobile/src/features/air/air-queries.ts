@@ -19,15 +19,7 @@ export const AIR_SCREEN_RESOURCES: readonly Resource[] = ['air', 'cities', 'stat
 
 export const currentAirQuery = queryOptions({
   queryKey: ['air', 'current'],
-  queryFn: async ({ client, queryKey }) => {
-    const { data } = await listCurrentAir();
-    const cachedCount = client.getQueryData<AirReading[]>(queryKey)?.length ?? 0;
-    // The server keeps its last readings through an outage, so an empty list means it lost them.
-    if (data.length === 0 && cachedCount > 0) {
-      throw new Error(`Received 0 current readings while ${cachedCount} are cached.`);
-    }
-    return data;
-  },
+  queryFn: async () => (await listCurrentAir()).data,
   ...measurementPolicy,
 });
 
