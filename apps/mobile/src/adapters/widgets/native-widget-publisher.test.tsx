@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { buildWidgetTimelines } from '@/features/widgets/widget-timelines';
 import { darkPalette, lightPalette } from '@/theme/palette';
-import { createPollenLevel, NOW } from '@test/fixtures';
+import { createPollenLevel, createReading, NOW } from '@test/fixtures';
 import { createWidgetData } from '@test/widgets/widget-data';
 
 import { createNativeWidgetPublisher } from './native-widget-publisher';
@@ -20,6 +20,14 @@ afterEach(() => jest.useRealTimers());
 it('draws the city, index, band and time in the small air widget', async () => {
   await publishData({ cityId: 'osijek' });
   expect(readWidget('AirWidget').texts).toEqual(['Osijek', '4', 'Poor', 'Measured 28 Aug, 08:00']);
+});
+
+it("draws the last-hour warning in its own band's colours", async () => {
+  const lastHour = { 'PM2.5': { value: 60, band: 'very_poor' } };
+  await publishData({ readings: [createReading({ lastHour })] });
+  expect(readWidget('AirWidget').textColors).toMatchObject({
+    'Last hour: very poor': lightPalette.air.very_poor.onFill,
+  });
 });
 
 it('adds the pollutants in the medium air widget', async () => {

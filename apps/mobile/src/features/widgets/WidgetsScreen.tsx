@@ -17,6 +17,7 @@ import { SegmentedPicker } from '@/components/SegmentedPicker';
 import { showToast } from '@/store/toast';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useIsCompact } from '@/theme/use-is-compact';
 
 import { HomeScreenPreview } from './HomeScreenPreview';
 
@@ -26,6 +27,7 @@ const STEP_KEYS = ['hold', 'open', 'find', 'finish'] as const;
 function PinButtons(): ReactElement | null {
   const { t } = useTranslation('widgets');
   const { requestPin } = useServices().widgets;
+  const isCompact = useIsCompact();
   if (!requestPin) return null;
 
   const pinWidget = async (name: WidgetName): Promise<void> => {
@@ -38,7 +40,7 @@ function PinButtons(): ReactElement | null {
         <ActionButton
           key={name}
           variant="tonal"
-          icon="add"
+          icon={isCompact ? undefined : 'add'}
           label={t(`help.pin.${name}`)}
           onPress={() => void pinWidget(name)}
         />

@@ -26,6 +26,11 @@ export interface AirWidgetReading {
   pollutants: AirWidgetPollutant[];
 }
 
+export interface AirWidgetSpike {
+  text: string;
+  band: Band;
+}
+
 export interface AirWidgetContent {
   title: string;
   /** Set when `title` is another city than the user's. */
@@ -33,6 +38,8 @@ export interface AirWidgetContent {
   reading?: AirWidgetReading;
   /** The band's name, or the reason why there is no reading. */
   status: string;
+  /** Set when the last hour is much worse than the index. */
+  spike?: AirWidgetSpike;
   warnings: string[];
   footer: string;
 }
@@ -49,13 +56,20 @@ function listPollutants(reading: AirReading, language: Language): AirWidgetPollu
 }
 
 function listWarnings(reading: AirReading, language: Language, now: number): string[] {
-  const t = i18n.getFixedT(language, ['widgets', 'common']);
-  const warnings = reading.partial ? [t('common:particlesNotMeasured')] : [];
-  if (isReadingStale(reading, now)) return [...warnings, t('common:outOfDate')];
+  const t = i18n.getFixedT(language, 'common');
+  const warnings = reading.partial ? [t('particlesNotMeasured')] : [];
+  return isReadingStale(reading, now) ? [...warnings, t('outOfDate')] : warnings;
+}
 
-  const spike = findSpike(reading);
-  if (!spike) return warnings;
-  return [...warnings, t('air.lastHour', { band: t(`common:band.${spike.band}`).toLowerCase() })];
+function describeSpike(
+  reading: AirReading,
+  language: Language,
+  now: number,
+): AirWidgetSpike | undefined {
+  const t = i18n.getFixedT(language, ['widgets', 'common']);
+  const band = findSpike(reading)?.band;
+  if (!band || isReadingStale(reading, now)) return undefined;
+  return { band, text: t('air.lastHour', { band: t(`common:band.${band}`).toLowerCase() }) };
 }
 
 /** Decides what the air widget shows at `now`, on both platforms. */
@@ -85,6 +99,7 @@ export function getAirWidgetContent(data: WidgetData, now: number): AirWidgetCon
       pollutants: listPollutants(reading, language),
     },
     status: t(`common:band.${reading.band}`),
+    spike: describeSpike(reading, language, now),
     warnings: listWarnings(reading, language, now),
     // An absolute date stays true however late the system redraws the widget.
     footer: t('air.measured', {

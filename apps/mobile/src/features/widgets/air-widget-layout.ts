@@ -8,6 +8,7 @@ import {
   getAirWidgetContent,
   type AirWidgetContent,
   type AirWidgetReading,
+  type AirWidgetSpike,
 } from './air-widget-content';
 import type { WidgetData } from './widget-data';
 import {
@@ -29,7 +30,7 @@ function buildBadge(eaqi: number, tone: Tone, diameter: number): StackNode {
 
 /** The band's name moves beside the badge when warnings need the height. */
 function buildIndex(content: AirWidgetContent, eaqi: number, tone: Tone): StackNode {
-  if (content.warnings.length === 0) {
+  if (!content.spike && content.warnings.length === 0) {
     return createColumn({ width: 'fill', gap: 3 }, [
       buildBadge(eaqi, tone, 44),
       createText(content.status, 'band', tone.onTint),
@@ -41,13 +42,21 @@ function buildIndex(content: AirWidgetContent, eaqi: number, tone: Tone): StackN
   ]);
 }
 
+function buildSpikeTag({ text, band }: AirWidgetSpike, palette: Palette): StackNode {
+  const { fill, onFill } = palette.air[band];
+  const shape = { paddingHorizontal: 6, paddingVertical: 2, cornerRadius: 7 };
+  return createColumn({ ...shape, width: 'fill', backgroundColor: fill }, [
+    createText(text, 'label', onFill, 2),
+  ]);
+}
+
 function buildSummary(
   content: AirWidgetContent,
   tone: Tone,
   size: WidgetSize,
   palette: Palette,
 ): StackNode {
-  const { title, subtitle, reading, status, warnings, footer } = content;
+  const { title, subtitle, reading, status, spike, warnings, footer } = content;
   return createColumn({ width: 'fill', height: 'fill' }, [
     createText(title, 'title', palette.text),
     subtitle !== undefined && createText(subtitle, 'caption', tone.onTint),
@@ -56,6 +65,8 @@ function buildSummary(
       ? buildIndex(content, reading.eaqi, tone)
       : createEmptyMessage('cloud-outline', status, size, palette),
     SPACER,
+    spike && buildSpikeTag(spike, palette),
+    spike && SPACER,
     ...warnings.map((warning) => createText(warning, 'label', palette.text, 2)),
     createText(footer, 'caption', reading ? palette.text : palette.textSecondary),
   ]);
@@ -96,12 +107,12 @@ function buildRoot(content: AirWidgetContent, size: WidgetSize, palette: Palette
 
 export function buildAirWidgetLayout(data: WidgetData, now: number): WidgetLayout {
   const content = getAirWidgetContent(data, now);
-  const { title, subtitle, reading, status, warnings, footer } = content;
+  const { title, subtitle, reading, status, spike, warnings, footer } = content;
   const t = i18n.getFixedT(data.language, 'widgets');
   const indexPhrase = reading && t('air.index', { eaqi: reading.eaqi });
   return createLayout(
     '/',
-    [title, subtitle, indexPhrase, status, ...warnings, footer],
+    [title, subtitle, indexPhrase, status, spike?.text, ...warnings, footer],
     (size, palette) => buildRoot(content, size, palette),
   );
 }

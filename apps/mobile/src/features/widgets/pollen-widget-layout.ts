@@ -34,7 +34,13 @@ const MAX_SHORT_NAME_LENGTH = 10;
 
 interface RowStyle {
   hasMeter: boolean;
+  /** Applies to every row, so that all names have one size. */
+  hasSmallName: boolean;
   height: number;
+}
+
+function hasLongName({ name }: PollenWidgetRow): boolean {
+  return name.length > MAX_SHORT_NAME_LENGTH;
 }
 
 function buildLevelTag(row: PollenWidgetRow, palette: Palette): WidgetNode {
@@ -46,11 +52,11 @@ function buildLevelTag(row: PollenWidgetRow, palette: Palette): WidgetNode {
 }
 
 function buildName(row: PollenWidgetRow, style: RowStyle, palette: Palette): WidgetNode {
-  const isLong = !style.hasMeter && row.name.length > MAX_SHORT_NAME_LENGTH;
-  const maxLines = isLong && style.height === TWO_LINE_ROW_HEIGHT ? 2 : 1;
+  const { hasSmallName, height } = style;
+  const maxLines = hasSmallName && hasLongName(row) && height === TWO_LINE_ROW_HEIGHT ? 2 : 1;
   return row.isDimmed
-    ? createText(row.name, isLong ? 'caption' : 'body', palette.textSecondary, maxLines)
-    : createText(row.name, isLong ? 'label' : 'emphasis', palette.text, maxLines);
+    ? createText(row.name, hasSmallName ? 'caption' : 'body', palette.textSecondary, maxLines)
+    : createText(row.name, hasSmallName ? 'label' : 'emphasis', palette.text, maxLines);
 }
 
 function buildRow(row: PollenWidgetRow, style: RowStyle, palette: Palette): StackNode {
@@ -74,8 +80,10 @@ function buildTable(
   const columns = [rows.slice(0, POLLEN_SLOT_COUNT), rows.slice(POLLEN_SLOT_COUNT)].filter(
     (columnRows) => columnRows.length > 0,
   );
+  const hasMeter = size === 'medium' && columns.length === 1;
   const style: RowStyle = {
-    hasMeter: size === 'medium' && columns.length === 1,
+    hasMeter,
+    hasSmallName: !hasMeter && rows.some(hasLongName),
     height: note === undefined ? TWO_LINE_ROW_HEIGHT : SINGLE_LINE_ROW_HEIGHT,
   };
   const height = style.height * Math.min(rows.length, POLLEN_SLOT_COUNT);

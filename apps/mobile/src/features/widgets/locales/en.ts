@@ -4,7 +4,7 @@ export const en = {
     title: 'Air quality',
     measured: 'Measured {{date}}, {{time}}',
     nearestStation: 'Nearest station',
-    noStation: 'No air station within 40 km',
+    noStation: 'No air station within 40\u00a0km',
     lastHour: 'Last hour: {{band}}',
     index: 'Index {{eaqi}} of 6',
   },

@@ -4,7 +4,7 @@ export const hr = {
     title: 'Kvaliteta zraka',
     measured: 'Mjereno {{date}} u {{time}}',
     nearestStation: 'Najbliža postaja',
-    noStation: 'Nema mjerne postaje unutar 40 km',
+    noStation: 'Nema mjerne postaje unutar 40\u00a0km',
     lastHour: 'Zadnji sat: {{band}}',
     index: 'Indeks {{eaqi}} od 6',
   },
@@ -25,7 +25,7 @@ export const hr = {
     title: 'Widgeti',
     introduction: 'Pratite zrak i današnju pelud na početnom zaslonu, bez otvaranja Lahora.',
     size: { label: 'Veličina widgeta', small: 'Mali', medium: 'Srednji' },
-    previewCaption: 'Pregled s vašim gradom i vašim alergenima',
+    previewCaption: 'Pregled za vaš grad i alergene',
     pin: {
       AirWidget: 'Dodaj widget za zrak',
       PollenWidget: 'Dodaj widget za pelud',
