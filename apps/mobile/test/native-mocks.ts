@@ -24,6 +24,9 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+// React captures a stack for each element in development, and Jest's default depth is 100.
+Error.stackTraceLimit = 15;
+
 beforeEach(async () => {
   resetStores();
   await jest.requireMock('@react-native-async-storage/async-storage').clear();

@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { Text } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { ThemeProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 
 import { lightTheme } from '@/theme/theme';
 
@@ -23,13 +23,13 @@ const points = [10, undefined, 30, 40, undefined].map((value, index) => ({
 /** Renders columns that are 100 points wide. */
 async function renderChart() {
   render(
-    <ThemeProvider theme={lightTheme}>
+    <PaperProvider theme={lightTheme}>
       <BarChart
         label="Chart"
         points={points}
         renderReadout={(point) => <Text>{point.description}</Text>}
       />
-    </ThemeProvider>,
+    </PaperProvider>,
   );
   fireEvent(screen.getAllByTestId('chart-bar')[0], 'layout', {
     nativeEvent: { layout: { width: 500 } },
