@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { usePalette } from '@/theme/theme';
-import { fontFamilies, textStyles, type FontWeight, type TextVariant } from '@/theme/tokens';
+import { fontFamilies, textVariants, type FontWeight, type TextVariant } from '@/theme/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -29,13 +29,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
-  const isHeading = textStyles[variant].fontSize >= textStyles.header.fontSize;
+  const isHeading = textVariants[variant].fontSize >= textVariants.header.fontSize;
   return (
     <Text
       maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
-        textStyles[variant],
+        textVariants[variant],
         { color: color ?? (secondary ? palette.textSecondary : palette.text) },
         weight && { fontFamily: fontFamilies[weight] },
         centered && styles.centered,

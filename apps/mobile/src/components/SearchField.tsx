@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { usePalette } from '@/theme/theme';
-import { cornerRadius, spacing, textStyles } from '@/theme/tokens';
+import { cornerRadius, spacing, textVariants } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { RoundIconButton } from './RoundIconButton';
@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 48,
     paddingHorizontal: spacing.sm,
-    fontFamily: textStyles.prose.fontFamily,
-    fontSize: textStyles.prose.fontSize,
+    fontFamily: textVariants.prose.fontFamily,
+    fontSize: textVariants.prose.fontSize,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

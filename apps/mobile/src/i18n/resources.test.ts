@@ -2,19 +2,19 @@ import { resources } from './resources';
 
 const PLURAL_SUFFIX = /_(one|few|other)$/;
 
-function flattenMessages(messages, prefix = '') {
+function listMessageEntries(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>
     typeof value === 'string'
       ? [[prefix + key, value]]
-      : flattenMessages(value, `${prefix}${key}.`),
+      : listMessageEntries(value, `${prefix}${key}.`),
   );
 }
 
-const listKeys = (language) => flattenMessages(resources[language]).map(([key]) => key);
+const listKeys = (language) => listMessageEntries(resources[language]).map(([key]) => key);
 const removePluralSuffix = (key) => key.replace(PLURAL_SUFFIX, '');
 
 function listPlaceholders(language) {
-  return flattenMessages(resources[language]).flatMap(([key, text]) =>
+  return listMessageEntries(resources[language]).flatMap(([key, text]) =>
     (text.match(/{{(?!count}})\w+}}/g) ?? []).map((name) => `${removePluralSuffix(key)} ${name}`),
   );
 }

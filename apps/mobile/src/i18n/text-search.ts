@@ -2,7 +2,7 @@
  * Lower-cases `text`, removes diacritics and treats a hyphen as a space. "đ" has no decomposition,
  * and is typed as "d" or "dj".
  */
-export function normalizeSearchText(text: string): string {
+export function foldCaseAndDiacritics(text: string): string {
   return text
     .trim()
     .toLowerCase()
@@ -13,7 +13,7 @@ export function normalizeSearchText(text: string): string {
 }
 
 export function matchesSearch(text: string, searchText: string): boolean {
-  return normalizeSearchText(text).includes(normalizeSearchText(searchText));
+  return foldCaseAndDiacritics(text).includes(foldCaseAndDiacritics(searchText));
 }
 
 const croatianCollator = new Intl.Collator('hr');

@@ -8,7 +8,7 @@ export function isHttpsUrl(url: string): boolean {
 }
 
 /** Opens an HTTPS `url` in the browser. Any other scheme, or a failure, shows a toast. */
-export function openExternalUrl(url: string): void {
+export function openHttpsLink(url: string): void {
   const reportFailure = (): void => showToast(i18n.t('linkNotOpened', { ns: 'settings' }));
   if (isHttpsUrl(url)) openURL(url).catch(reportFailure);
   else reportFailure();

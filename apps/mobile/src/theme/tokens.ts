@@ -18,7 +18,7 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
-export const textStyles = {
+export const textVariants = {
   hero: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 42, letterSpacing: -0.8 },
   title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   header: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
@@ -37,4 +37,4 @@ export const textStyles = {
   },
 } as const satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof textStyles;
+export type TextVariant = keyof typeof textVariants;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextProps } from 'react-native';
 
-import { textStyles } from '@/theme/tokens';
+import { textVariants } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { getValueY, type ChartGeometry } from './chart-geometry';
@@ -44,7 +44,7 @@ export function ChartAxes({ geometry, points, ticks }: ChartAxesProps): ReactEle
       {ticks.map((tick) => (
         <AxisLabel
           key={tick}
-          style={{ right: 0, top: getValueY(geometry, tick) - textStyles.caption.lineHeight / 2 }}
+          style={{ right: 0, top: getValueY(geometry, tick) - textVariants.caption.lineHeight / 2 }}
         >
           {tick}
         </AxisLabel>

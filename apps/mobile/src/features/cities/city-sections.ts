@@ -1,5 +1,5 @@
 import type { City } from '@/api/generated';
-import { compareNames, matchesSearch, normalizeSearchText } from '@/i18n/text-search';
+import { compareNames, matchesSearch, foldCaseAndDiacritics } from '@/i18n/text-search';
 
 const LARGEST_CITY_COUNT = 10;
 
@@ -15,9 +15,9 @@ export function selectCities(cities: readonly City[], cityIds: readonly string[]
 
 /** Names that start with `searchText` come first; each part is in Croatian order. */
 function searchCities(cities: readonly City[], searchText: string): City[] {
-  const prefix = normalizeSearchText(searchText);
+  const prefix = foldCaseAndDiacritics(searchText);
   const getPriority = (city: City): number =>
-    Number(normalizeSearchText(city.name).startsWith(prefix));
+    Number(foldCaseAndDiacritics(city.name).startsWith(prefix));
   return cities
     .filter((city) => matchesSearch(city.name, searchText))
     .sort(

@@ -8,7 +8,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { Section } from '@/components/Section';
-import { openExternalUrl } from '@/navigation/external-url';
+import { openHttpsLink } from '@/navigation/external-url';
 
 import { FeedStatusLine } from './FeedStatusLine';
 import { IndexLimitsTable } from './IndexLimitsTable';
@@ -66,7 +66,7 @@ export function DataSourcesScreen(): ReactElement {
               title={t(`credit.${credit}.title`)}
               subtitle={t(`credit.${credit}.text`)}
               trailing={<Icon name="open-outline" size={18} />}
-              onPress={() => openExternalUrl(url)}
+              onPress={() => openHttpsLink(url)}
             />
           ))}
         </ListCard>

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { PressableView } from '@/components/PressableView';
-import { openExternalUrl } from '@/navigation/external-url';
+import { openHttpsLink } from '@/navigation/external-url';
 import { usePalette } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -33,7 +33,7 @@ export function TopicCard({ icon, title, text, url, children }: TopicCardProps):
       ))}
       {children}
       {url ? (
-        <PressableView role="link" onPress={() => openExternalUrl(url)} style={styles.link}>
+        <PressableView role="link" onPress={() => openHttpsLink(url)} style={styles.link}>
           <AppText weight="semibold" color={palette.primary} style={styles.label}>
             {new URL(url).hostname}
           </AppText>

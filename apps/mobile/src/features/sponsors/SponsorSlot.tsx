@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PressableView } from '@/components/PressableView';
 import { HasScrolledContext } from '@/components/ScreenLayout';
-import { openExternalUrl } from '@/navigation/external-url';
+import { openHttpsLink } from '@/navigation/external-url';
 import { usePalette } from '@/theme/theme';
 import { cornerRadius, spacing } from '@/theme/tokens';
 import { useNow } from '@/time/use-now';
@@ -35,7 +35,7 @@ export function SponsorSlot({ screen }: { screen: SponsorScreen }): ReactElement
     <PressableView
       role="link"
       accessibilityHint={t('hint')}
-      onPress={() => openExternalUrl(card.targetUrl)}
+      onPress={() => openHttpsLink(card.targetUrl)}
       onLayout={({ nativeEvent }) => setOffsetY(nativeEvent.layout.y)}
       style={[styles.card, { borderColor: palette.divider }]}
     >

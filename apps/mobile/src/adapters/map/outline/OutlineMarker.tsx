@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import Svg, { Text as SvgText } from 'react-native-svg';
 
 import { usePalette } from '@/theme/theme';
-import { fontFamilies, textStyles } from '@/theme/tokens';
+import { fontFamilies, textVariants } from '@/theme/tokens';
 
 import { MARKER_SIZE, type MapMarker } from '../map-view';
 import { MarkerBadge } from '../MarkerBadge';
@@ -16,7 +16,7 @@ const MARKER_RADIUS = MARKER_SIZE / 2;
 /** Uses SVG because React Native text has no stroke. */
 function MarkerLabel({ name, frame }: { name: string; frame: Rectangle }): ReactElement {
   const palette = usePalette();
-  const { fontSize } = textStyles.caption;
+  const { fontSize } = textVariants.caption;
   const position = { left: MARKER_RADIUS + frame.x, top: MARKER_RADIUS + frame.y };
   const textProps = {
     x: frame.width / 2,

@@ -9,7 +9,7 @@ import { QueryFallback } from '../QueryFallback';
 import { ChartCard } from './ChartCard';
 import type { Measure } from './history-point';
 import { CHART_SKELETON_HEIGHT, HistoryChart } from './HistoryChart';
-import { buildHourlyPoints } from './hourly-points';
+import { createHourlyChartPoints } from './hourly-points';
 
 interface HourlyChartCardProps {
   cityId: string;
@@ -36,7 +36,7 @@ export function HourlyChartCard({
       {hours.data ? (
         <HistoryChart
           label={title}
-          points={buildHourlyPoints(hours.data, measure, now, text)}
+          points={createHourlyChartPoints(hours.data, measure, now, text)}
           measure={measure}
           legendLabels={
             hasRunningMean

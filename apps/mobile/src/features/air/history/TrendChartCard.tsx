@@ -10,7 +10,7 @@ import { QueryFallback } from '../QueryFallback';
 import { ChartCard } from './ChartCard';
 import type { Measure } from './history-point';
 import { CHART_SKELETON_HEIGHT, HistoryChart } from './HistoryChart';
-import { buildTrendPoints, MONTH_DAY_COUNT, WEEK_DAY_COUNT } from './trend-points';
+import { createTrendChartPoints, MONTH_DAY_COUNT, WEEK_DAY_COUNT } from './trend-points';
 
 interface TrendChartCardProps {
   cityId: string;
@@ -41,7 +41,7 @@ export function TrendChartCard({ cityId, measure, now }: TrendChartCardProps): R
       {trend.data ? (
         <HistoryChart
           label={t('history.trendTitle')}
-          points={buildTrendPoints(trend.data, { measure, dayCount }, now, text)}
+          points={createTrendChartPoints(trend.data, { measure, dayCount }, now, text)}
           measure={measure}
           legendLabels={
             measure === 'index'

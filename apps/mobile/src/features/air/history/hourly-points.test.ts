@@ -1,10 +1,10 @@
 import { createPartialReading, createReading } from '@test/fixtures';
 
 import { createAirText } from '../air-text';
-import { buildHourlyPoints } from './hourly-points';
+import { createHourlyChartPoints } from './hourly-points';
 
 function buildPoints(readings, measure = 'index') {
-  return buildHourlyPoints(
+  return createHourlyChartPoints(
     readings,
     measure,
     Date.parse(readings.at(-1).time),

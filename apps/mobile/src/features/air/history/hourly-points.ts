@@ -41,7 +41,7 @@ function formatHourPeriod(endTime: number, now: number, text: AirText): string {
 }
 
 /** Returns one point for each of the 24 hours that end at the last of the ascending `readings`. */
-export function buildHourlyPoints(
+export function createHourlyChartPoints(
   readings: readonly AirReading[],
   measure: Measure,
   now: number,

@@ -2,10 +2,15 @@ import { createTrendDay } from '@test/air-fixtures';
 import { NOW, TODAY } from '@test/fixtures';
 
 import { createAirText } from '../air-text';
-import { buildTrendPoints } from './trend-points';
+import { createTrendChartPoints } from './trend-points';
 
 function buildPoints(days, { measure = 'index', dayCount = 7, language = 'en' } = {}) {
-  return buildTrendPoints(days, { measure, dayCount }, Date.parse(NOW), createAirText(language));
+  return createTrendChartPoints(
+    days,
+    { measure, dayCount },
+    Date.parse(NOW),
+    createAirText(language),
+  );
 }
 
 it.each([

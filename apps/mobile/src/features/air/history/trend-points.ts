@@ -33,7 +33,7 @@ function getDayValues(day: AirTrendDay, measure: Measure, text: AirText): Histor
 }
 
 /** Returns one point for each of the `dayCount` Zagreb dates that end today. */
-export function buildTrendPoints(
+export function createTrendChartPoints(
   days: readonly AirTrendDay[],
   { measure, dayCount }: { measure: Measure; dayCount: number },
   now: number,

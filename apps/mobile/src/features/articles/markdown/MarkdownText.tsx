@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Token } from 'react-native-marked';
 
 import { AppText } from '@/components/AppText';
-import { isHttpsUrl, openExternalUrl } from '@/navigation/external-url';
+import { isHttpsUrl, openHttpsLink } from '@/navigation/external-url';
 import { usePalette } from '@/theme/theme';
 
 import { narrowToken } from './markdown-tokens';
@@ -51,7 +51,7 @@ export function MarkdownText({
             role="link"
             color={palette.primary}
             style={styles.link}
-            onPress={() => openExternalUrl(token.href)}
+            onPress={() => openHttpsLink(token.href)}
           />
         );
       default:

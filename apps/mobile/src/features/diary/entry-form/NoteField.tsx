@@ -5,7 +5,7 @@ import { Platform, StyleSheet, TextInput } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { usePalette } from '@/theme/theme';
-import { spacing, textStyles } from '@/theme/tokens';
+import { spacing, textVariants } from '@/theme/tokens';
 
 import { countCharacters, isNoteValid, MAX_NOTE_LENGTH } from '../diary-entry';
 
@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
   input: {
     minHeight: 76,
     padding: 0,
-    fontFamily: textStyles.prose.fontFamily,
-    fontSize: textStyles.prose.fontSize,
+    fontFamily: textVariants.prose.fontFamily,
+    fontSize: textVariants.prose.fontSize,
     textAlignVertical: 'top',
     outlineStyle: 'solid',
     outlineWidth: 0,
