@@ -44,7 +44,7 @@ export type RegionEntry = Omit<PollenRegion, 'name'> & Names;
 
 const outlines = readJsonDataFile('pollen-regions.geojson', outlinesSchema).features;
 
-function createRegionRecord({ stationCity, ...row }: z.infer<typeof regionRowSchema>): RegionEntry {
+function createRegionEntry({ stationCity, ...row }: z.infer<typeof regionRowSchema>): RegionEntry {
   const city = CITIES.find(({ name }) => name === stationCity);
   if (!city) throw new Error(`regions.csv: ${row.id} has the unknown stationCity ${stationCity}`);
   const outline = outlines.find(({ properties }) => properties.regionId === row.id);
@@ -57,7 +57,7 @@ export const ALLERGENS: readonly AllergenEntry[] = readJsonDataFile(
   allergenEntrySchema.array(),
 );
 export const REGIONS: readonly RegionEntry[] = readCsvDataFile('regions.csv', regionRowSchema).map(
-  createRegionRecord,
+  createRegionEntry,
 );
 
 export function getLocalizedName(names: Names, language: Language): string {
