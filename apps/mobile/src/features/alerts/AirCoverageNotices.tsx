@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { City } from '@/api/generated';
 import { NoticeBanner } from '@/components/NoticeBanner';
-import { isReadingStale } from '@/features/air/air-freshness';
 import { currentAirQuery } from '@/features/air/air-queries';
+import { findCurrentReading } from '@/features/air/reading/current-reading';
 
 interface AirCoverageNoticesProps {
   city: City;
@@ -28,9 +28,9 @@ export function AirCoverageNotices({ city, airCity }: AirCoverageNoticesProps): 
     );
   }
 
-  const reading = readings?.find(({ cityId }) => cityId === airCity.id);
   // Age is taken at the time of the response: an old cache says nothing about the station.
-  const lacksFreshReading = readings && (!reading || isReadingStale(reading, dataUpdatedAt));
+  const current = readings && findCurrentReading(readings, airCity.id, dataUpdatedAt);
+  const lacksFreshReading = readings && (!current || current.isStale);
   return (
     <>
       {airCity.id !== city.id && (
@@ -40,7 +40,7 @@ export function AirCoverageNotices({ city, airCity }: AirCoverageNoticesProps): 
           message={t('air.nearestStation', { city: city.name, airCity: airCity.name })}
         />
       )}
-      {reading?.partial && (
+      {current?.reading.partial && (
         <NoticeBanner
           icon="alert-circle-outline"
           title={t('common:particlesNotMeasured')}

@@ -1,8 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { AirReading, Band } from '@/api/generated';
-import { isReadingStale } from '@/features/air/air-freshness';
 import { POLLUTANT_CODES, POLLUTANT_SYMBOLS } from '@/features/air/pollutants';
+import { findCurrentReading, type CurrentReading } from '@/features/air/reading/current-reading';
 import { findSpike } from '@/features/air/reading/spike';
 import { formatters } from '@/i18n/formatter';
 import { i18n, type Language } from '@/i18n/i18n';
@@ -55,20 +55,19 @@ function listPollutants(reading: AirReading, language: Language): AirWidgetPollu
   });
 }
 
-function listWarnings(reading: AirReading, language: Language, now: number): string[] {
+function listWarnings({ reading, isStale }: CurrentReading, language: Language): string[] {
   const t = i18n.getFixedT(language, 'common');
   const warnings = reading.partial ? [t('particlesNotMeasured')] : [];
-  return isReadingStale(reading, now) ? [...warnings, t('outOfDate')] : warnings;
+  return isStale ? [...warnings, t('outOfDate')] : warnings;
 }
 
 function describeSpike(
-  reading: AirReading,
+  { reading, isStale }: CurrentReading,
   language: Language,
-  now: number,
 ): AirWidgetSpike | undefined {
   const t = i18n.getFixedT(language, ['widgets', 'common']);
   const band = findSpike(reading)?.band;
-  if (!band || isReadingStale(reading, now)) return undefined;
+  if (!band || isStale) return undefined;
   return { band, text: t('air.lastHour', { band: t(`common:band.${band}`).toLowerCase() }) };
 }
 
@@ -87,9 +86,10 @@ export function getAirWidgetContent(data: WidgetData, now: number): AirWidgetCon
     title: airCity.name,
     subtitle: airCity.id === city.id ? undefined : t('air.nearestStation'),
   };
-  const reading = readings?.find(({ cityId }) => cityId === airCity.id);
-  if (!reading) return { ...emptyContent, ...heading, status: t('common:noCurrentReading') };
+  const current = readings && findCurrentReading(readings, airCity.id, now);
+  if (!current) return { ...emptyContent, ...heading, status: t('common:noCurrentReading') };
 
+  const { reading } = current;
   return {
     ...heading,
     reading: {
@@ -99,8 +99,8 @@ export function getAirWidgetContent(data: WidgetData, now: number): AirWidgetCon
       pollutants: listPollutants(reading, language),
     },
     status: t(`common:band.${reading.band}`),
-    spike: describeSpike(reading, language, now),
-    warnings: listWarnings(reading, language, now),
+    spike: describeSpike(current, language),
+    warnings: listWarnings(current, language),
     // An absolute date stays true however late the system redraws the widget.
     footer: t('air.measured', {
       date: formatDate(getZagrebDate(reading.time), 'short'),
